@@ -1,0 +1,98 @@
+import type { Notice } from './notices';
+import type { TextKey } from '../i18n/catalogue';
+import type { MarketLocalizer } from '../i18n/marketLocalizer';
+import {
+  flagBestValues,
+  hasMixedCurrencies,
+  summarizeComparison,
+  type ComparedOffer,
+  type RankedValue,
+} from '../simulation/comparison';
+import type { UsuryStatus } from '../simulation/usuryStatus';
+
+/** One offer of a comparison, with the localizer of its own market. */
+export type ComparisonColumn = ComparedOffer &
+  Readonly<{ localizer: MarketLocalizer; usuryStatus: UsuryStatus }>;
+
+export type ComparisonCell = Readonly<{ text: string; isBest: boolean }>;
+export type ComparisonRow = Readonly<{ labelKey: TextKey; cells: readonly ComparisonCell[] }>;
+
+type MoneyFigure = 'installment' | 'firstPayment' | 'totalInterest' | 'totalFees' | 'totalPaid';
+
+function buildRow(labelKey: TextKey, values: readonly RankedValue[]): ComparisonRow {
+  const bestFlags = flagBestValues(values);
+  return { labelKey, cells: values.map(({ text }, index) => ({ text, isBest: bestFlags[index] })) };
+}
+
+function buildMoneyRow(columns: readonly ComparisonColumn[], figure: MoneyFigure): ComparisonRow {
+  const isRanked = !hasMixedCurrencies(columns);
+  const values = columns.map(({ plan, localizer }) => ({
+    value: isRanked ? plan[figure] : null,
+    text: localizer.formatMoney(plan[figure]),
+  }));
+  return buildRow(`figures.${figure}`, values);
+}
+
+export function listFigureRows(columns: readonly ComparisonColumn[]): ComparisonRow[] {
+  const hasFees = columns.some(({ plan }) => plan.totalFees > 0);
+  const terms = columns.map(({ plan, localizer }) => ({
+    value: plan.finalTerm,
+    text: localizer.getText('formats.monthCount', { count: plan.finalTerm }),
+  }));
+  const aprs = columns.map(({ plan, localizer }) => ({
+    value: plan.aprPercent,
+    text: localizer.formatApr(plan.aprPercent),
+  }));
+  return [
+    buildMoneyRow(columns, 'installment'),
+    ...(hasFees ? [buildMoneyRow(columns, 'firstPayment')] : []),
+    buildRow('figures.term', terms),
+    buildMoneyRow(columns, 'totalInterest'),
+    buildMoneyRow(columns, 'totalFees'),
+    buildMoneyRow(columns, 'totalPaid'),
+    buildRow('figures.realAprWithUnit', aprs),
+  ];
+}
+
+/** Only a status that is within the cap can be the best one. */
+export function buildUsuryRow(columns: readonly ComparisonColumn[]): ComparisonRow {
+  const statuses = columns.map(({ usuryStatus, localizer }) => ({
+    value: usuryStatus === 'WITHIN_CAP' ? 0 : null,
+    text: localizer.getText(`usury.statuses.${usuryStatus}`),
+  }));
+  return buildRow('usury.title', statuses);
+}
+
+export function createComparisonNotice(columns: readonly ComparisonColumn[]): Notice {
+  const { getText, formatMoney } = columns[0].localizer;
+  const summary = summarizeComparison(columns);
+  switch (summary.kind) {
+    case 'LOWEST_TOTAL':
+      return {
+        tone: 'positive',
+        title: getText('compare.lowestTotal', { name: summary.name }),
+        message: getText('compare.lowestTotalDetail', { amount: formatMoney(summary.savings) }),
+      };
+    case 'SPLIT':
+      return {
+        tone: 'positive',
+        title: getText('compare.split', { name: summary.lowestTotalName }),
+        message: getText('compare.splitDetail', {
+          amount: formatMoney(summary.savings),
+          name: summary.lowestAprName,
+        }),
+      };
+    case 'LOWEST_APR':
+      return {
+        tone: 'positive',
+        title: getText('compare.lowestApr', { name: summary.name }),
+        message: getText(`compare.reasons.${summary.reason}`),
+      };
+    case 'TIE':
+      return {
+        tone: 'neutral',
+        title: getText('compare.tie'),
+        message: getText('compare.tieDetail'),
+      };
+  }
+}

@@ -1,0 +1,15 @@
+import type { FieldError } from '../form/fieldResult';
+import type { MarketLocalizer } from '../i18n/marketLocalizer';
+import { MAX_AMOUNT, MAX_RATE_AE } from '../loan/limits';
+import { convertCap } from '../loan/rateCap';
+import { MAX_NAME_LENGTH } from '../simulation/simulation';
+
+export function describeFieldError(error: FieldError, localizer: MarketLocalizer): string {
+  const rateType = 'rateType' in error ? error.rateType : 'AE';
+  return localizer.getText(`errors.${error.errorCode}`, {
+    ...error,
+    maxAmount: localizer.formatMoney(MAX_AMOUNT),
+    maxRate: localizer.formatRate(convertCap(MAX_RATE_AE, rateType)),
+    maxNameLength: MAX_NAME_LENGTH,
+  });
+}

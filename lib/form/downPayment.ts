@@ -1,0 +1,49 @@
+import { getValueOrNull, isFieldError, type FieldResult } from './fieldResult';
+import { isBlankText, validateAmount, validateOptionalAmount } from './fieldValidators';
+import { parsePercent } from './parsePercent';
+import type { SimulationDraft } from './simulationDraft';
+import { CASH_UNITS, roundToIncrement } from '../loan/money';
+import { getMarketCurrency } from '../market/marketRules';
+
+/** Returns the typed value in its own unit: minor units or percent. A blank field is 0. */
+function parseDownPayment({ downPaymentText, downPaymentUnit }: SimulationDraft): FieldResult {
+  if (downPaymentUnit === 'AMOUNT' || isBlankText(downPaymentText)) {
+    return validateOptionalAmount(downPaymentText);
+  }
+  const percent = parsePercent(downPaymentText);
+  return isFieldError(percent) || percent.value < 100
+    ? percent
+    : { errorCode: 'DOWN_PAYMENT_TOO_LARGE' };
+}
+
+function getCashUnit(draft: SimulationDraft): number {
+  return CASH_UNITS[getMarketCurrency(draft.marketCode)];
+}
+
+/** Returns the down payment in minor units; 0 while the property value is invalid. */
+export function validateDownPayment(draft: SimulationDraft): FieldResult {
+  const parsed = parseDownPayment(draft);
+  if (isFieldError(parsed)) return parsed;
+  const propertyValue = getValueOrNull(validateAmount(draft.amountText));
+  if (propertyValue === null) return { value: 0 };
+
+  const value =
+    draft.downPaymentUnit === 'AMOUNT'
+      ? parsed.value
+      : roundToIncrement((propertyValue * parsed.value) / 100, getCashUnit(draft));
+  return value < propertyValue ? { value } : { errorCode: 'DOWN_PAYMENT_TOO_LARGE' };
+}
+
+/** Returns the amount field less any down payment, or null while either is invalid. */
+export function getLoanAmount(draft: SimulationDraft): number | null {
+  const price = getValueOrNull(validateAmount(draft.amountText));
+  const downPayment = getValueOrNull(validateDownPayment(draft));
+  return price === null || downPayment === null ? null : price - downPayment;
+}
+
+/** The inverse of `getLoanAmount`: returns the amount field's value that lends `loanAmount`. */
+export function addDownPayment(draft: SimulationDraft, loanAmount: number): number {
+  const downPayment = getValueOrNull(parseDownPayment(draft)) ?? 0;
+  if (draft.downPaymentUnit === 'AMOUNT') return loanAmount + downPayment;
+  return roundToIncrement(loanAmount / (1 - downPayment / 100), getCashUnit(draft));
+}

@@ -1,0 +1,81 @@
+import { buildOverview } from './buildOverview';
+import { buildEventTable, buildScheduleTable } from './buildTables';
+import { html, type Markup } from './html';
+import { paginateTables } from './paginateTables';
+import { STYLESHEET } from './stylesheet';
+import {
+  createIgnoredEventsNotice,
+  createOutdatedCapNotice,
+  createSavingsNotice,
+  listCapNotices,
+  type Notice,
+} from '../descriptions/notices';
+import type { MarketLocalizer } from '../i18n/marketLocalizer';
+import { EVENT_LIST_NAMES } from '../loan/loanEvents';
+import type { IsoDate } from '../loan/types';
+import type { MarketRule } from '../market/marketRules';
+import type { OfferAnalysis } from '../simulation/analyzeOffer';
+
+export type PlanDocument = Readonly<{
+  analysis: OfferAnalysis;
+  /** The current rule of the offer's own market. */
+  marketRule: MarketRule;
+  today: IsoDate;
+  localizer: MarketLocalizer;
+}>;
+
+function listNotices({ analysis, marketRule, today, localizer }: PlanDocument): Notice[] {
+  const notices = [
+    ...listCapNotices(analysis, marketRule, localizer),
+    createOutdatedCapNotice(marketRule, today, localizer),
+    createIgnoredEventsNotice(analysis, localizer),
+    createSavingsNotice(analysis, localizer),
+  ];
+  return notices.filter((notice) => notice !== null);
+}
+
+function renderFooter(
+  { analysis, today, localizer }: PlanDocument,
+  page: number,
+  pageCount: number,
+): Markup {
+  const { getText, formatDate } = localizer;
+  return html`<footer>
+    <p class="spread">
+      <b>${analysis.offer.name}</b> <span>${getText('pdf.page', { page, pageCount })}</span>
+    </p>
+    <p>${getText('pdf.disclaimer', { date: formatDate(today) })}</p>
+  </footer>`;
+}
+
+/** Returns the payment plan as a self-contained HTML document with one section for each page. */
+export function buildPlanHtml(planDocument: PlanDocument): string {
+  const { analysis, localizer } = planDocument;
+  const overview = buildOverview(analysis, listNotices(planDocument), localizer);
+  const eventTables = EVENT_LIST_NAMES.map((listName) =>
+    buildEventTable(analysis.offer, listName, localizer),
+  );
+  const pages = paginateTables(
+    [...eventTables, buildScheduleTable(analysis, localizer)],
+    overview.heightPx,
+  );
+  const sections = pages.map(
+    (tables, index) =>
+      html`<section>
+        <main>${index === 0 ? overview.content : null} ${tables}</main>
+        ${renderFooter(planDocument, index + 1, pages.length)}
+      </section>`,
+  );
+
+  return html`<!doctype html>
+    <html lang="${localizer.language}">
+      <head>
+        <meta charset="utf-8" />
+        <title>${analysis.offer.name}</title>
+        ${STYLESHEET}
+      </head>
+      <body>
+        ${sections}
+      </body>
+    </html>`.markup;
+}

@@ -1,0 +1,80 @@
+import type { Offer } from './simulation';
+import { roundToDecimals } from '../loan/arithmetic';
+import type { PaymentPlan } from '../loan/buildPaymentPlan';
+
+export const MIN_COMPARISON_SIZE = 2;
+export const MAX_COMPARISON_SIZE = 3;
+
+export type ComparedOffer = Readonly<{ offer: Offer; plan: PaymentPlan }>;
+
+/** Why the totals paid cannot decide a comparison. */
+type AprRankingReason = 'CURRENCIES_DIFFER' | 'AMOUNTS_DIFFER' | 'TOTALS_TIE';
+
+export type ComparisonSummary = Readonly<
+  | { kind: 'LOWEST_TOTAL'; name: string; savings: number }
+  | { kind: 'LOWEST_APR'; name: string; reason: AprRankingReason }
+  | { kind: 'SPLIT'; lowestTotalName: string; lowestAprName: string; savings: number }
+  | { kind: 'TIE' }
+>;
+
+/** A null value cannot be ranked. `text` is the value as it is displayed. */
+export type RankedValue = Readonly<{ value: number | null; text: string }>;
+
+export function hasMixedCurrencies(entries: readonly ComparedOffer[]): boolean {
+  return new Set(entries.map(({ offer }) => offer.currency)).size > 1;
+}
+
+/** Flags the lowest values. Values that display equal tie, and a tie of all flags none. */
+export function flagBestValues(values: readonly RankedValue[]): boolean[] {
+  const lowestValue = Math.min(...values.map(({ value }) => value ?? Infinity));
+  const lowestText = values.find(({ value }) => value === lowestValue)?.text;
+  const flags = values.map(({ text }) => text === lowestText);
+  return flags.every(Boolean) ? flags.map(() => false) : flags;
+}
+
+function getDisplayedApr({ plan }: ComparedOffer): number {
+  return plan.aprPercent === null ? Number.MAX_VALUE : roundToDecimals(plan.aprPercent, 2);
+}
+
+function getTotalPaid({ plan }: ComparedOffer): number {
+  return plan.totalPaid;
+}
+
+/** Returns the entry with the lowest value, and its margin over the second lowest. */
+function findLowestEntry(
+  entries: readonly ComparedOffer[],
+  getValue: (entry: ComparedOffer) => number,
+): { entry: ComparedOffer; margin: number } {
+  const [lowest, secondLowest] = [...entries].sort(
+    (first, second) => getValue(first) - getValue(second),
+  );
+  return { entry: lowest, margin: getValue(secondLowest) - getValue(lowest) };
+}
+
+function getAprRankingReason(
+  entries: readonly ComparedOffer[],
+  totalPaidMargin: number,
+): AprRankingReason | null {
+  if (hasMixedCurrencies(entries)) return 'CURRENCIES_DIFFER';
+  if (new Set(entries.map(({ offer }) => offer.amount)).size > 1) return 'AMOUNTS_DIFFER';
+  return totalPaidMargin === 0 ? 'TOTALS_TIE' : null;
+}
+
+/** Ranks two or three offers: by total paid when they lend the same amount, otherwise by APR. */
+export function summarizeComparison(entries: readonly ComparedOffer[]): ComparisonSummary {
+  const lowestApr = findLowestEntry(entries, getDisplayedApr);
+  const lowestTotal = findLowestEntry(entries, getTotalPaid);
+  const lowestAprName = lowestApr.entry.offer.name;
+  const lowestTotalName = lowestTotal.entry.offer.name;
+
+  const reason = getAprRankingReason(entries, lowestTotal.margin);
+  if (reason) {
+    return lowestApr.margin === 0
+      ? { kind: 'TIE' }
+      : { kind: 'LOWEST_APR', name: lowestAprName, reason };
+  }
+  if (getDisplayedApr(lowestTotal.entry) === getDisplayedApr(lowestApr.entry)) {
+    return { kind: 'LOWEST_TOTAL', name: lowestTotalName, savings: lowestTotal.margin };
+  }
+  return { kind: 'SPLIT', lowestTotalName, lowestAprName, savings: lowestTotal.margin };
+}
