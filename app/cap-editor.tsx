@@ -1,0 +1,1 @@
+export { CapEditor as default } from '../components/settings/CapEditor';

@@ -1,0 +1,60 @@
+import { useMemo, type ReactElement } from 'react';
+import { G, Path } from 'react-native-svg';
+
+import { AxisLabels } from './AxisLabels';
+import { ChartCanvas } from './ChartCanvas';
+import { ChartSlider, type ChartSelection } from './ChartSlider';
+import type { ColorToken } from '../../constants/theme';
+import { useCardContentWidth } from '../../hooks/useCardContentWidth';
+import { usePalette } from '../../hooks/usePalette';
+import { buildBarPaths, findBarIndex } from '../../lib/charts/barGeometry';
+import { listAxisIndices } from '../../lib/charts/listAxisIndices';
+
+const PLOT_HEIGHT = 112;
+const UNSELECTED_OPACITY = 0.5;
+const MAX_LABELED_BAR_COUNT = 5;
+
+type Props = ChartSelection & {
+  /** One entry for each bar, with its values from the bottom layer up. */
+  stacks: readonly (readonly number[])[];
+  layerColors: readonly ColorToken[];
+  formatAxisLabel: (index: number) => string;
+};
+
+export function StackedBarChart({
+  stacks,
+  layerColors,
+  formatAxisLabel,
+  ...selection
+}: Props): ReactElement {
+  const palette = usePalette();
+  const width = useCardContentWidth();
+  const barPaths = useMemo(
+    () => buildBarPaths(stacks, { width, height: PLOT_HEIGHT }),
+    [stacks, width],
+  );
+  const maxIndex = stacks.length - 1;
+  const isEveryBarLabeled = stacks.length <= MAX_LABELED_BAR_COUNT;
+  const labeledIndices = isEveryBarLabeled ? [...stacks.keys()] : listAxisIndices(maxIndex);
+
+  return (
+    <ChartSlider
+      {...selection}
+      maxIndex={maxIndex}
+      getIndexAtX={(x) => findBarIndex(x, width, stacks.length)}
+    >
+      <ChartCanvas width={width} height={PLOT_HEIGHT}>
+        {layerColors.map((color, layerIndex) => (
+          <G key={color} fill={palette[color]}>
+            <Path
+              d={barPaths.map((bar) => bar[layerIndex]).join('')}
+              fillOpacity={UNSELECTED_OPACITY}
+            />
+            <Path d={barPaths[selection.selectedIndex][layerIndex]} />
+          </G>
+        ))}
+      </ChartCanvas>
+      <AxisLabels labels={labeledIndices.map(formatAxisLabel)} isCentered={isEveryBarLabeled} />
+    </ChartSlider>
+  );
+}

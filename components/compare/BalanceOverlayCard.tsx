@@ -1,0 +1,72 @@
+import { useMemo, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { COMPARISON_LINE_STYLES } from './lineStyles';
+import { useLocalizer } from '../../hooks/useLocalizer';
+import type { ComparisonColumn } from '../../lib/descriptions/describeComparison';
+import { joinSpokenParts } from '../../lib/i18n/joinTexts';
+import { getBalance, listBalances } from '../../lib/loan/planBreakdown';
+import { hasMixedCurrencies } from '../../lib/simulation/comparison';
+import { LineChart } from '../charts/LineChart';
+import { LineSwatch } from '../charts/LineSwatch';
+import type { LineSeries } from '../charts/SeriesLines';
+import { Card } from '../ui/Card';
+import { LabeledValue } from '../ui/LabeledValue';
+import { NumericText } from '../ui/NumericText';
+import { Caption } from '../ui/Typography';
+
+/** On one scale a dollar loan would lie flat beside a peso loan, so mixed currencies are relative. */
+function listOverlaySeries(columns: readonly ComparisonColumn[]): LineSeries[] {
+  return columns.map(({ plan }, index) => {
+    const balances = listBalances(plan.rows);
+    const divisor = hasMixedCurrencies(columns) ? Math.max(balances[0], 1) : 1;
+    return {
+      ...COMPARISON_LINE_STYLES[index],
+      values: balances.map((balance) => balance / divisor),
+    };
+  });
+}
+
+type Props = { columns: readonly ComparisonColumn[] };
+
+export function BalanceOverlayCard({ columns }: Props): ReactElement {
+  const { getText } = useLocalizer();
+  const series = useMemo(() => listOverlaySeries(columns), [columns]);
+  const shortestTerm = Math.min(...columns.map(({ plan }) => plan.finalTerm));
+  const [month, setMonth] = useState(Math.floor(shortestTerm / 2));
+  const title = getText('charts.balanceInMonth', { count: month });
+  const balances = columns.map(({ offer: { id, name }, plan, localizer }) => ({
+    id,
+    name,
+    amount: localizer.formatMoney(getBalance(plan.rows, month)),
+  }));
+
+  return (
+    <Card title={title}>
+      <LineChart
+        label={getText('charts.balanceChart')}
+        valueText={joinSpokenParts(
+          title,
+          ...balances.map(({ name, amount }) => `${name} ${amount}`),
+        )}
+        series={series}
+        selectedIndex={month}
+        formatAxisLabel={(index) => getText('charts.monthLabel', { month: index })}
+        onSelect={setMonth}
+      />
+      {balances.map(({ id, name, amount }, index) => (
+        <View key={id} accessible className="flex-row items-center gap-2">
+          <LineSwatch {...COMPARISON_LINE_STYLES[index]} />
+          <View className="flex-1">
+            <LabeledValue label={<Caption color="textSecondary">{name}</Caption>}>
+              <NumericText variant="row" textAlign="right">
+                {amount}
+              </NumericText>
+            </LabeledValue>
+          </View>
+        </View>
+      ))}
+      {hasMixedCurrencies(columns) && <Caption>{getText('compare.relativeScale')}</Caption>}
+    </Card>
+  );
+}

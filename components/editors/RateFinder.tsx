@@ -1,0 +1,61 @@
+import type { ReactElement } from 'react';
+
+import { FinderAnswer } from './FinderAnswer';
+import { QuoteFields } from './QuoteFields';
+import { useEditorForm } from '../../hooks/useEditorForm';
+import { useMarketLocalizer } from '../../hooks/useLocalizer';
+import { useMarketRule } from '../../hooks/useMarketRule';
+import { useDraftStore } from '../../hooks/useStores';
+import { applyFoundRate, findRate } from '../../lib/form/finders';
+import { MAX_RATE_AE } from '../../lib/loan/limits';
+import { convertCap, isRateAboveCap } from '../../lib/loan/rateCap';
+import type { Rate } from '../../lib/loan/types';
+import { UsuryAlert } from '../form/UsuryAlert';
+import type { DraftScreenProps } from '../form/withDraft';
+import { Banner } from '../ui/Banner';
+import { EditorScreen } from '../ui/EditorScreen';
+
+export function RateFinder({ simulationDraft }: DraftScreenProps): ReactElement {
+  const { marketCode, rateType } = simulationDraft;
+  const localizer = useMarketLocalizer(marketCode);
+  const { getText, formatRate, formatRoundedRate } = localizer;
+  const { usuryCapAE } = useMarketRule(marketCode);
+  const updateSimulationDraft = useDraftStore((state) => state.updateDraft);
+  const form = useEditorForm({
+    localizer,
+    createDraft: () => ({ ...simulationDraft, paymentText: '' }),
+    validateDraft: (draft) => findRate(draft, localizer.roundingIncrement),
+  });
+  const rate = form.value;
+  const isAboveLimit = rate !== null && isRateAboveCap(rate, MAX_RATE_AE);
+  const limit = formatRate(convertCap(MAX_RATE_AE, rateType));
+
+  function submitRate(foundRate: Rate): void {
+    if (!isAboveLimit) updateSimulationDraft(applyFoundRate(form.draft, foundRate, localizer));
+    form.closeEditor();
+  }
+
+  return (
+    <EditorScreen
+      form={form}
+      title={getText('finders.rateTitle')}
+      submitLabel={getText(isAboveLimit ? 'common.done' : 'finders.useRate')}
+      summary={
+        rate && (
+          <FinderAnswer
+            label={getText('finders.foundRate')}
+            value={formatRoundedRate(rate)}
+            color={isRateAboveCap(rate, usuryCapAE) ? 'danger' : 'textPrimary'}
+          />
+        )
+      }
+      onSubmit={submitRate}
+    >
+      <QuoteFields form={form} />
+      {rate && <UsuryAlert rate={rate} marketCode={marketCode} />}
+      {isAboveLimit && (
+        <Banner notice={{ tone: 'neutral', title: getText('finders.rateAboveLimit', { limit }) }} />
+      )}
+    </EditorScreen>
+  );
+}

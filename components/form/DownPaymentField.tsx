@@ -1,0 +1,60 @@
+import type { ReactElement } from 'react';
+
+import { CURRENCY_PREFIX, PERCENT_INPUT_PROPS } from './inputPresets';
+import { useMoneyInput } from './useMoneyInput';
+import type { FormBinding } from '../../hooks/useEditorForm';
+import { getLoanAmount, validateDownPayment } from '../../lib/form/downPayment';
+import { getValueOrNull } from '../../lib/form/fieldResult';
+import type { DownPaymentUnit, SimulationDraft } from '../../lib/form/simulationDraft';
+import type { Option } from '../ui/choice';
+import { Columns } from '../ui/Columns';
+import { Field } from '../ui/Field';
+import { Input } from '../ui/Input';
+import { SegmentedControl } from '../ui/SegmentedControl';
+
+type Props = { form: FormBinding<SimulationDraft, 'downPayment'> };
+
+export function DownPaymentField({
+  form: { draft, localizer, updateDraft, getValidation },
+}: Props): ReactElement {
+  const { getText, formatExactMoney } = localizer;
+  const label = getText('form.downPayment');
+  const validation = getValidation('downPayment');
+  const onChangeText = (downPaymentText: string): void => updateDraft({ downPaymentText });
+  const moneyInput = useMoneyInput({ text: draft.downPaymentText, localizer, onChangeText });
+  const isPercent = draft.downPaymentUnit === 'PERCENT';
+  const inputProps = isPercent
+    ? { ...moneyInput.inputProps, ...PERCENT_INPUT_PROPS, value: draft.downPaymentText }
+    : { ...moneyInput.inputProps, prefix: CURRENCY_PREFIX };
+
+  const downPayment = getValueOrNull(validateDownPayment(draft));
+  const percentPreview = downPayment ? formatExactMoney(downPayment) : undefined;
+  const loanAmount = getLoanAmount(draft);
+  const unitOptions: Option<DownPaymentUnit>[] = [
+    { value: 'AMOUNT', label: '$', spokenLabel: getText('form.downPaymentUnits.AMOUNT') },
+    { value: 'PERCENT', label: '%', spokenLabel: getText('form.downPaymentUnits.PERCENT') },
+  ];
+
+  return (
+    <Field
+      label={label}
+      preview={isPercent ? percentPreview : moneyInput.livePreview}
+      hint={
+        loanAmount === null
+          ? undefined
+          : getText('form.borrowedAmount', { amount: formatExactMoney(loanAmount) })
+      }
+      errorMessage={validation.errorMessage}
+    >
+      <Columns minWidths={[180, 100]}>
+        <Input {...inputProps} label={label} validation={validation} />
+        <SegmentedControl
+          label={getText('form.downPaymentUnit')}
+          options={unitOptions}
+          selectedValue={draft.downPaymentUnit}
+          onSelect={(downPaymentUnit) => updateDraft({ downPaymentUnit })}
+        />
+      </Columns>
+    </Field>
+  );
+}

@@ -1,0 +1,53 @@
+import { memo, useMemo, type ReactElement } from 'react';
+import { FlatList, View, type ListRenderItemInfo } from 'react-native';
+
+import { HistoryItem } from './HistoryItem';
+import type { SearchProps } from './NameSearchInput';
+import { useLocalizer } from '../../hooks/useLocalizer';
+import { useSimulationStore } from '../../hooks/useStores';
+import { useToday } from '../../hooks/useToday';
+import { indexSimulations, searchHistory, type HistoryEntry } from '../../lib/simulation/history';
+import { EmptyState } from '../ui/EmptyState';
+
+/** The mounted part of the list, in screen heights. */
+const WINDOW_SIZE = 5;
+
+function renderEntry({ item }: ListRenderItemInfo<HistoryEntry>): ReactElement {
+  return <HistoryItem {...item} />;
+}
+
+export const HistoryList = memo(function HistoryList({
+  query,
+  onQueryChange,
+}: SearchProps): ReactElement {
+  const { getText } = useLocalizer();
+  const today = useToday();
+  const simulations = useSimulationStore((state) => state.simulations);
+  const index = useMemo(() => indexSimulations(simulations, today), [simulations, today]);
+
+  return (
+    <FlatList
+      data={searchHistory(index, query)}
+      keyExtractor={(entry) => entry.simulation.id}
+      renderItem={renderEntry}
+      windowSize={WINDOW_SIZE}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      contentContainerClassName="px-4 pb-6"
+      ListEmptyComponent={
+        <View className="pt-2">
+          <EmptyState
+            icon="search-outline"
+            title={getText('history.noMatchTitle')}
+            message={getText('history.noMatchMessage')}
+            action={{
+              label: getText('home.seeAll'),
+              variant: 'secondary',
+              onPress: () => onQueryChange(''),
+            }}
+          />
+        </View>
+      }
+    />
+  );
+});

@@ -1,0 +1,29 @@
+import { useIsFocused } from 'expo-router';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { useBackButton } from '../../hooks/useBackButton';
+import { useLocalizer } from '../../hooks/useLocalizer';
+import { useScreenRouter } from '../../hooks/useScreenRouter';
+import { useComparisonStore } from '../../hooks/useStores';
+import { MIN_COMPARISON_SIZE } from '../../lib/simulation/comparison';
+import { Button } from '../ui/Button';
+
+export function SelectionFooter(): ReactElement {
+  const { getText } = useLocalizer();
+  const { pushRoute } = useScreenRouter();
+  const count = useComparisonStore((state) => state.selectedIds.length);
+  const cancelSelection = useComparisonStore((state) => state.cancelSelection);
+  const canCompare = count >= MIN_COMPARISON_SIZE;
+  useBackButton(useIsFocused(), cancelSelection);
+
+  return (
+    <View className="px-4 py-3">
+      <Button
+        label={canCompare ? getText('history.compareCount', { count }) : getText('compare.title')}
+        isDisabled={!canCompare}
+        onPress={() => pushRoute('/compare')}
+      />
+    </View>
+  );
+}

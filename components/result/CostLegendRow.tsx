@@ -1,0 +1,41 @@
+import { clsx } from 'clsx';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import type { CostSegment } from '../../lib/descriptions/listCostSegments';
+import { joinSpokenParts } from '../../lib/i18n/joinTexts';
+import { LabeledValue } from '../ui/LabeledValue';
+import { NumericText } from '../ui/NumericText';
+import { Swatch } from '../ui/Swatch';
+import { Touchable } from '../ui/Touchable';
+import { Caption } from '../ui/Typography';
+
+type Props = { segment: CostSegment; isSelected: boolean; onPress: () => void };
+
+export function CostLegendRow({
+  segment: { label, color, amountText, shareText },
+  isSelected,
+  onPress,
+}: Props): ReactElement {
+  return (
+    <Touchable
+      aria-label={joinSpokenParts(label, amountText, shareText)}
+      aria-selected={isSelected}
+      className={clsx(
+        'flex-row items-center gap-2 rounded-xl px-2 py-1',
+        isSelected ? 'bg-surfaceRaised' : 'bg-surface',
+      )}
+      onPress={onPress}
+    >
+      <Swatch color={color} />
+      <View className="flex-1">
+        <LabeledValue label={<Caption color="textSecondary">{label}</Caption>}>
+          <NumericText variant="row" textAlign="right">
+            {amountText}
+          </NumericText>
+        </LabeledValue>
+      </View>
+      <Caption className="min-w-11 text-right">{shareText}</Caption>
+    </Touchable>
+  );
+}

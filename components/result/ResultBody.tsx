@@ -1,0 +1,60 @@
+import { clsx } from 'clsx';
+import { memo, useRef, useState, type ReactElement } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { BalanceCard } from './BalanceCard';
+import { CostSplitCard } from './CostSplitCard';
+import { ResultOverview } from './ResultOverview';
+import { ScheduleView } from './ScheduleView';
+import type { AnalysisProps } from './types';
+import { WhatIfCard } from './WhatIfCard';
+import { YearlyCostCard } from './YearlyCostCard';
+import { useDraftStore, useToastStore } from '../../hooks/useStores';
+import { MONTHS_PER_YEAR } from '../../lib/loan/calendar';
+import type { Offer } from '../../lib/simulation/simulation';
+import { ScreenBody } from '../ui/ScreenBody';
+import { SegmentedControl } from '../ui/SegmentedControl';
+
+const VIEW_NAMES = ['charts', 'table'] as const;
+
+export const ResultBody = memo(function ResultBody(props: AnalysisProps): ReactElement {
+  const { getText } = props.localizer;
+  const { finalTerm } = props.analysis.plan;
+  const [viewName, setViewName] = useState<(typeof VIEW_NAMES)[number]>('charts');
+  const scrollViewRef = useRef<ScrollView>(null);
+  const isMotionReduced = useReducedMotion();
+  const reviseOffer = useDraftStore((state) => state.reviseOffer);
+  const reportStatus = useToastStore((state) => state.reportStatus);
+
+  function applyOffer(offer: Offer): void {
+    reviseOffer(offer);
+    reportStatus('success', getText('whatIf.applied'));
+    scrollViewRef.current?.scrollTo({ y: 0, animated: !isMotionReduced });
+  }
+
+  return (
+    <ScreenBody>
+      <ScrollView ref={scrollViewRef} contentContainerClassName="gap-4 px-4 pb-6 pt-1">
+        <ResultOverview {...props} />
+        <SegmentedControl
+          label={getText('result.views')}
+          options={VIEW_NAMES.map((name) => ({ value: name, label: getText(`result.${name}`) }))}
+          selectedValue={viewName}
+          onSelect={setViewName}
+        />
+        {/* The key resets the selected month and year, which a new term may not have. */}
+        <View key={finalTerm}>
+          {/* Hidden charts stay mounted, so that they draw in only once. */}
+          <View className={clsx('gap-4', viewName !== 'charts' && 'hidden')}>
+            {finalTerm > 1 && <BalanceCard {...props} />}
+            <CostSplitCard {...props} />
+            {finalTerm > MONTHS_PER_YEAR && <YearlyCostCard {...props} />}
+          </View>
+          {viewName === 'table' && <ScheduleView {...props} />}
+        </View>
+        <WhatIfCard {...props} onApply={applyOffer} />
+      </ScrollView>
+    </ScreenBody>
+  );
+});

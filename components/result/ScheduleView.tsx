@@ -1,0 +1,65 @@
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { MoneyColumns } from './MoneyColumns';
+import { MARKER_ICONS, PinnedColumn } from './PinnedColumn';
+import type { AnalysisProps } from './types';
+import { describeLoanYear, listUsedMarkers } from '../../lib/descriptions/describeSchedule';
+import { listLoanYears } from '../../lib/loan/planBreakdown';
+import { ChipGroup } from '../ui/ChipGroup';
+import { Icon } from '../ui/Icon';
+import { LabeledValue } from '../ui/LabeledValue';
+import { NumericText } from '../ui/NumericText';
+import { RowGroup } from '../ui/RowGroup';
+import { Caption } from '../ui/Typography';
+
+/** The nine-column table, one loan year at a time. */
+export function ScheduleView({
+  analysis: { offer, plan },
+  localizer,
+}: AnalysisProps): ReactElement {
+  const { getText, formatExactMoney } = localizer;
+  const [yearIndex, setYearIndex] = useState(0);
+  const years = listLoanYears(plan.rows);
+  const table = describeLoanYear(years[yearIndex], offer.rateChanges, localizer);
+
+  return (
+    <View className="gap-3">
+      {years.length > 1 && (
+        <ChipGroup
+          label={getText('table.years')}
+          options={years.map(({ yearNumber }, index) => ({
+            value: index,
+            label: getText('charts.year', { year: yearNumber }),
+          }))}
+          selectedValue={yearIndex}
+          onSelect={setYearIndex}
+        />
+      )}
+      <RowGroup>
+        {yearIndex === 0 && plan.totalUpfrontFees > 0 && (
+          <View accessible className="p-3">
+            <LabeledValue label={<Caption>{getText('table.upfrontFees')}</Caption>}>
+              <NumericText variant="captionStrong" textAlign="right">
+                {formatExactMoney(plan.totalUpfrontFees)}
+              </NumericText>
+            </LabeledValue>
+          </View>
+        )}
+        <View className="flex-row">
+          <PinnedColumn table={table} />
+          <MoneyColumns table={table} />
+        </View>
+      </RowGroup>
+      <View className="flex-row flex-wrap gap-x-4 px-1">
+        <Caption>{getText('table.amountsIn', { currency: offer.currency })}</Caption>
+        {listUsedMarkers(table.lines).map((marker) => (
+          <View key={marker} className="flex-row items-center gap-1">
+            <Icon {...MARKER_ICONS[marker]} />
+            <Caption>{getText(`table.${marker}`)}</Caption>
+          </View>
+        ))}
+      </View>
+    </View>
+  );
+}

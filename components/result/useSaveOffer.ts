@@ -1,0 +1,34 @@
+import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
+
+import type { SaveStatus } from './types';
+import { useExclusiveTask } from '../../hooks/useExclusiveTask';
+import { useLocalizer } from '../../hooks/useLocalizer';
+import { useMarketRule } from '../../hooks/useMarketRule';
+import { useDraftStore, useSimulationStore, useToastStore } from '../../hooks/useStores';
+import type { Offer } from '../../lib/simulation/simulation';
+
+/** Writes the offer unless it is already saved, then calls `onSaved`. A failure shows a toast. */
+export type SaveOffer = (onSaved: () => void) => Promise<void>;
+
+export function useSaveOffer(offer: Offer, saveStatus: SaveStatus): SaveOffer {
+  const { getText } = useLocalizer();
+  const { runTask } = useExclusiveTask();
+  const { usuryCapAE } = useMarketRule(offer.marketCode);
+  const writeOffer = useSimulationStore((state) => state.saveOffer);
+  const markOfferSaved = useDraftStore((state) => state.markOfferSaved);
+  const reportStatus = useToastStore((state) => state.reportStatus);
+
+  async function saveOffer(onSaved: () => void): Promise<void> {
+    if (saveStatus === 'SAVED') return onSaved();
+    try {
+      await writeOffer(offer, usuryCapAE);
+    } catch {
+      return reportStatus('error', getText('common.saveFailed'));
+    }
+    markOfferSaved(offer);
+    void notificationAsync(NotificationFeedbackType.Success);
+    onSaved();
+  }
+
+  return (onSaved) => runTask(() => saveOffer(onSaved));
+}

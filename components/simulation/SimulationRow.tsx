@@ -1,0 +1,74 @@
+import { clsx } from 'clsx';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { PRODUCT_ICONS } from './productIcons';
+import { USURY_ICONS } from './usuryIcons';
+import { useMarketLocalizer } from '../../hooks/useLocalizer';
+import { useMarketRule } from '../../hooks/useMarketRule';
+import { describeOffer } from '../../lib/descriptions/describeOffer';
+import { joinSpokenParts } from '../../lib/i18n/joinTexts';
+import { roundToIncrement } from '../../lib/loan/money';
+import type { Simulation } from '../../lib/simulation/simulation';
+import { getUsuryStatus } from '../../lib/simulation/usuryStatus';
+import { Icon } from '../ui/Icon';
+import { IconTile } from '../ui/IconTile';
+import { LabeledValue } from '../ui/LabeledValue';
+import { NumericText } from '../ui/NumericText';
+import { Touchable, type TouchableProps } from '../ui/Touchable';
+import { Caption, Typography } from '../ui/Typography';
+
+type Props = TouchableProps & {
+  simulation: Simulation;
+  /** Replaces the product's icon. */
+  leading?: ReactNode;
+};
+
+/** A saved simulation in a list. It reads the cached summary, and runs no calculation. */
+export function SimulationRow({ simulation, leading, ...touchableProps }: Props): ReactElement {
+  const localizer = useMarketLocalizer(simulation.marketCode);
+  const { getText, formatMoney, formatApr, roundingIncrement } = localizer;
+  const { usuryCapAE } = useMarketRule(simulation.marketCode);
+  const { name, product, resultSummary } = simulation;
+  const usuryStatus = getUsuryStatus(simulation, resultSummary, usuryCapAE);
+  const usuryIcon = USURY_ICONS[usuryStatus];
+  const subtitle = describeOffer(simulation, localizer);
+  const installment = formatMoney(roundToIncrement(resultSummary.installment, roundingIncrement));
+  const apr = formatApr(resultSummary.aprPercent);
+  const spokenLabel = joinSpokenParts(
+    name,
+    subtitle,
+    `${getText('figures.installment')} ${installment}`,
+    `${getText('figures.realApr')} ${apr}`,
+    usuryIcon && getText(`usury.statuses.${usuryStatus}`),
+  );
+
+  return (
+    <Touchable aria-label={spokenLabel} {...touchableProps}>
+      <View
+        className={clsx(
+          'min-h-16 flex-row items-center gap-3 px-3.5 py-3',
+          touchableProps.disabled && 'opacity-40',
+        )}
+      >
+        <View className="w-10 items-center">
+          {leading ?? <IconTile icon={PRODUCT_ICONS[product]} />}
+        </View>
+        <View className="flex-1 gap-px">
+          <LabeledValue label={<Typography variant="row">{name}</Typography>}>
+            <NumericText variant="row" textAlign="right">
+              {installment}
+            </NumericText>
+          </LabeledValue>
+          <View className="flex-row flex-wrap justify-between gap-x-1">
+            <Caption className="shrink">{subtitle}</Caption>
+            <View className="flex-row items-center gap-1">
+              {usuryIcon && <Icon {...usuryIcon} size={13} />}
+              <Caption color={usuryIcon?.color ?? 'textTertiary'}>{apr}</Caption>
+            </View>
+          </View>
+        </View>
+      </View>
+    </Touchable>
+  );
+}

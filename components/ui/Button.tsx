@@ -1,0 +1,57 @@
+import { clsx } from 'clsx';
+import type { ReactElement } from 'react';
+
+import { Icon, type IconName } from './Icon';
+import { Touchable } from './Touchable';
+import { Typography } from './Typography';
+import type { ColorToken } from '../../constants/theme';
+
+const MAX_LABEL_FONT_SCALE = 1.5;
+
+type ButtonVariant = 'primary' | 'secondary' | 'danger';
+
+const APPEARANCES: Record<ButtonVariant | 'disabled', { className: string; color: ColorToken }> = {
+  primary: { className: 'bg-textPrimary', color: 'background' },
+  secondary: { className: 'bg-surfaceRaised', color: 'textPrimary' },
+  danger: { className: 'bg-dangerTint', color: 'danger' },
+  disabled: { className: 'bg-surfaceRaised', color: 'textTertiary' },
+};
+
+export type ButtonProps = {
+  label: string;
+  icon?: IconName;
+  variant?: ButtonVariant;
+  isDisabled?: boolean;
+  onPress: () => void;
+};
+
+export function Button({
+  label,
+  icon,
+  variant = 'primary',
+  isDisabled,
+  onPress,
+}: ButtonProps): ReactElement {
+  const { className, color } = APPEARANCES[isDisabled ? 'disabled' : variant];
+  return (
+    <Touchable
+      aria-label={label}
+      disabled={isDisabled}
+      className={clsx(
+        'min-h-control flex-row items-center justify-center gap-2 rounded-full px-4 py-2',
+        className,
+      )}
+      onPress={onPress}
+    >
+      {icon && <Icon name={icon} color={color} />}
+      <Typography
+        variant="control"
+        color={color}
+        className="shrink text-center"
+        maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+      >
+        {label}
+      </Typography>
+    </Touchable>
+  );
+}

@@ -1,0 +1,80 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+import { Directions, Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, { SlideInDown } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Button } from './Button';
+import { DiscardSheet } from './DiscardSheet';
+import { FormLayout } from './FormLayout';
+import { SheetHeader } from './SheetHeader';
+import { SheetProvider } from './SheetProvider';
+import { SheetSurface } from './SheetSurface';
+import { BACKDROP_OPACITY, SCREEN_GUTTER } from '../../constants/theme';
+import type { EditorControls } from '../../hooks/useEditorForm';
+import { useScreenRouter } from '../../hooks/useScreenRouter';
+
+type Props<Value> = {
+  form: EditorControls<Value>;
+  title: string;
+  submitLabel: string;
+  /** Shown above the submit button. */
+  summary?: ReactNode;
+  /** Called with a valid value only. */
+  onSubmit: (value: Value) => void;
+  children: ReactNode;
+};
+
+/** A modal route that looks like a sheet. It is full height, which leaves room for the keyboard. */
+export function EditorScreen<Value>({
+  form,
+  title,
+  submitLabel,
+  summary,
+  onSubmit,
+  children,
+}: Props<Value>): ReactElement {
+  const insets = useSafeAreaInsets();
+  const { goBack } = useScreenRouter();
+  const swipeDown = Gesture.Fling().direction(Directions.DOWN).runOnJS(true).onStart(goBack);
+
+  function submitForm(): void {
+    if (form.value === null) form.reportFailedSubmit();
+    else onSubmit(form.value);
+  }
+
+  return (
+    <SheetProvider>
+      <Pressable
+        aria-hidden
+        className="absolute inset-0 bg-black"
+        style={{ opacity: BACKDROP_OPACITY }}
+        onPress={goBack}
+      />
+      <Animated.View
+        entering={SlideInDown}
+        style={{ flex: 1, marginTop: insets.top + SCREEN_GUTTER }}
+        onAccessibilityEscape={goBack}
+      >
+        <SheetSurface />
+        <GestureDetector gesture={swipeDown}>
+          <View collapsable={false}>
+            <SheetHeader title={title} onClose={goBack} />
+          </View>
+        </GestureDetector>
+        <FormLayout
+          failedSubmitCount={form.failedSubmitCount}
+          footer={
+            <>
+              {summary}
+              <Button label={submitLabel} onPress={submitForm} />
+            </>
+          }
+        >
+          {children}
+        </FormLayout>
+      </Animated.View>
+      <DiscardSheet guard={form.discardGuard} />
+    </SheetProvider>
+  );
+}

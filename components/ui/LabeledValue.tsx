@@ -1,0 +1,21 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { useFontScale } from '../../hooks/useFontScale';
+
+const MIN_LABEL_WIDTH = 96;
+
+type Props = { label: ReactNode; children: ReactNode };
+
+/** A label with its value on the right, or under it when both do not fit on the line. */
+export function LabeledValue({ label, children }: Props): ReactElement {
+  const minLabelWidth = MIN_LABEL_WIDTH * useFontScale('row');
+  return (
+    <View className="flex-row flex-wrap items-center gap-x-2">
+      <View className="shrink grow" style={{ flexBasis: minLabelWidth }}>
+        {label}
+      </View>
+      {children}
+    </View>
+  );
+}

@@ -1,0 +1,13 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import type { ColorToken } from '../../constants/theme';
+import { usePalette } from '../../hooks/usePalette';
+
+type Props = { color: ColorToken };
+
+export function Swatch({ color }: Props): ReactElement {
+  return (
+    <View className="h-2.5 w-2.5 rounded-full" style={{ backgroundColor: usePalette()[color] }} />
+  );
+}

@@ -1,0 +1,55 @@
+import { clsx } from 'clsx';
+import { selectionAsync } from 'expo-haptics';
+import { useState, type ReactElement } from 'react';
+import { Pressable, type PressableProps } from 'react-native';
+import Animated, { useReducedMotion } from 'react-native-reanimated';
+
+import { ANIMATION_DURATIONS_MS } from '../../constants/theme';
+
+const PRESSED_SCALE = 0.97;
+const PRESSED_OPACITY = 0.75;
+
+export type TouchableProps = Omit<
+  PressableProps,
+  'style' | 'onPress' | 'onPressIn' | 'onPressOut'
+> & {
+  onPress: () => void;
+  /** True for a control that selects something. */
+  hasHaptics?: boolean;
+};
+
+/** The base of every control: at least 44 points high, and visibly pressed. */
+export function Touchable({
+  className,
+  hasHaptics,
+  onPress,
+  ...pressableProps
+}: TouchableProps): ReactElement {
+  const [isPressed, setIsPressed] = useState(false);
+  const isMotionReduced = useReducedMotion();
+
+  function handlePress(): void {
+    if (hasHaptics) void selectionAsync();
+    onPress();
+  }
+
+  return (
+    <Animated.View
+      style={{
+        opacity: isPressed ? PRESSED_OPACITY : 1,
+        transform: [{ scale: isPressed && !isMotionReduced ? PRESSED_SCALE : 1 }],
+        transitionProperty: 'transform',
+        transitionDuration: ANIMATION_DURATIONS_MS.press,
+      }}
+    >
+      <Pressable
+        role="button"
+        {...pressableProps}
+        className={clsx('min-h-11 min-w-11', className)}
+        onPress={handlePress}
+        onPressIn={() => setIsPressed(true)}
+        onPressOut={() => setIsPressed(false)}
+      />
+    </Animated.View>
+  );
+}

@@ -1,0 +1,12 @@
+import { useLocalizer } from './useLocalizer';
+import { useSettingsStore, useToastStore } from './useStores';
+import type { Settings } from '../lib/settings/settings';
+
+/** Returns a function that saves settings, and tells the user when the write fails. */
+export function useSaveSettings(): (changes: Partial<Settings>) => Promise<void> {
+  const { getText } = useLocalizer();
+  const saveSettings = useSettingsStore((state) => state.saveSettings);
+  const reportStatus = useToastStore((state) => state.reportStatus);
+  return (changes) =>
+    saveSettings(changes).catch(() => reportStatus('error', getText('common.saveFailed')));
+}

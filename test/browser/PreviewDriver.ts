@@ -1,0 +1,119 @@
+import type { Locator, Page } from '@playwright/test';
+
+import type { TextKey } from '../../lib/i18n/catalogue';
+import type { Localizer } from '../../lib/i18n/localizer';
+import type { Settings } from '../../lib/settings/settings';
+import type { Product } from '../../lib/simulation/products';
+import type { Simulation } from '../../lib/simulation/simulation';
+import { serializeDocument } from '../../lib/storage/createStoredDocument';
+
+const DRAG_STEP_COUNT = 12;
+
+export type StoredData = { simulations?: Simulation[]; settings?: Partial<Settings> };
+type Role = Parameters<Page['getByRole']>[0];
+
+function createPrefixPattern(text: string) {
+  const escapedText = text.replace(/[.*+?^${}()|[\]\\]/g, '\\$&').replace(/\s/g, '\\s');
+  return new RegExp(`^${escapedText}(,|$)`);
+}
+
+/** Operates the exported preview by touch, finding controls by their text in the page's language. */
+export class PreviewDriver {
+  readonly page: Page;
+  readonly getText: Localizer['getText'];
+
+  constructor(page: Page, localizer: Localizer) {
+    this.page = page;
+    this.getText = localizer.getText;
+  }
+
+  /** `storedData` is written only to an empty store, so that it does not undo changes on reload. */
+  async openApp(path = '/', storedData: StoredData = {}) {
+    const entries = Object.entries(storedData).map(([key, data]) => [key, serializeDocument(data)]);
+    await this.page.addInitScript((storedEntries) => {
+      if (localStorage.length > 0) return;
+      for (const [key, text] of storedEntries) localStorage.setItem(key, text);
+    }, entries);
+    await this.page.goto(path);
+    await this.page.getByRole('heading').first().waitFor();
+  }
+
+  /** Starts the page's clock at `isoTime`. Call it before `openApp`. */
+  async setCurrentTime(isoTime: string) {
+    await this.page.clock.setSystemTime(isoTime);
+  }
+
+  /** Finds the topmost control whose accessible name starts with `name`. */
+  getControl(role: Role, name: string) {
+    return this.page.getByRole(role, { name: createPrefixPattern(name) }).last();
+  }
+
+  getVisibleText(text: string) {
+    return this.page.getByText(text).filter({ visible: true }).last();
+  }
+
+  async tapButton(textKey: TextKey, parameters?: Record<string, string | number>) {
+    await this.getControl('button', this.getText(textKey, parameters)).tap();
+  }
+
+  async tapOption(textKey: TextKey, parameters?: Record<string, string | number>) {
+    await this.getControl('radio', this.getText(textKey, parameters)).tap();
+  }
+
+  async openTab(textKey: TextKey) {
+    await this.getControl('tab', this.getText(textKey)).tap();
+  }
+
+  async fillField(textKey: TextKey, text: string) {
+    const field = this.getControl('textbox', this.getText(textKey));
+    await field.tap();
+    await field.fill(text);
+    await field.blur();
+  }
+
+  async openForm(product: Product) {
+    await this.tapButton('common.newSimulation');
+    await this.tapButton(`products.${product}.title`);
+  }
+
+  async enterOffer(product: Product, fields: { amount: string; rate: string; term: string }) {
+    await this.openForm(product);
+    await this.fillField(`products.${product}.amountLabel`, fields.amount);
+    await this.fillField('form.rate', fields.rate);
+    await this.fillField('form.term', fields.term);
+  }
+
+  async selectSimulations(names: string[]) {
+    await this.tapButton('compare.title');
+    for (const name of names) await this.getControl('checkbox', name).tap();
+  }
+
+  async compareSimulations(names: string[]) {
+    await this.selectSimulations(names);
+    await this.tapButton('history.compareCount', { count: names.length });
+  }
+
+  /** Drags a finger across `target`, between two fractions of its width. */
+  async dragAcross(target: Locator, startFraction: number, endFraction: number) {
+    await target.scrollIntoViewIfNeeded();
+    const box = await target.evaluate((element) => element.getBoundingClientRect());
+    const session = await this.page.context().newCDPSession(this.page);
+    for (let step = 0; step <= DRAG_STEP_COUNT; step++) {
+      const fraction = startFraction + ((endFraction - startFraction) * step) / DRAG_STEP_COUNT;
+      await session.send('Input.dispatchTouchEvent', {
+        type: step === 0 ? 'touchStart' : 'touchMove',
+        touchPoints: [{ x: box.x + box.width * fraction, y: box.y + box.height / 2 }],
+      });
+    }
+    await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+  }
+
+  async swipeSimulation(name: string) {
+    await this.dragAcross(this.getControl('button', name), 0.8, 0.4);
+  }
+
+  async deleteSimulation(name: string) {
+    await this.swipeSimulation(name);
+    await this.tapButton('history.deleteNamed', { name });
+  }
+}

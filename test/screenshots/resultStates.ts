@@ -1,0 +1,96 @@
+import {
+  buildExtraPayment,
+  buildFee,
+  buildRateChange,
+  buildSimulation,
+  US_MARKET_FIELDS,
+} from '../../dev/builders';
+import type { Offer } from '../../lib/simulation/simulation';
+import type { PreviewDriver } from '../browser/PreviewDriver';
+import { OFFER_WITHOUT_APR } from '../fixtures/extremeOffers';
+import { OUTDATED_CAP_TIME } from '../fixtures/time';
+import { LARGEST_DATA, SAMPLE_DATA, type ScreenState } from './screenState';
+
+function createSampleState(id: string): ScreenState {
+  return { path: `/result?id=${id}`, storedData: SAMPLE_DATA };
+}
+
+function createOfferState(offer: Partial<Offer>): ScreenState {
+  return {
+    path: '/result?id=offer',
+    storedData: { simulations: [buildSimulation({ ...offer, id: 'offer' })] },
+  };
+}
+
+async function openTable(app: PreviewDriver) {
+  await app.tapOption('result.table');
+  await app
+    .getControl('radiogroup', app.getText('result.views'))
+    .evaluate((element) => element.scrollIntoView());
+}
+
+const LARGEST_STATE: ScreenState = { path: '/result?id=largest', storedData: LARGEST_DATA };
+
+export const RESULT_STATES: Record<string, ScreenState> = {
+  result: { ...createSampleState('car-bank'), isLong: true },
+  'result-360-rows': { ...createSampleState('first-home'), isLong: true },
+  'result-largest': { ...LARGEST_STATE, isLong: true },
+  'result-one-row': { ...createSampleState('groceries'), enterState: openTable },
+  'result-equal-principal': createSampleState('television'),
+  'result-usury-outdated': { ...createSampleState('car-fintech'), time: OUTDATED_CAP_TIME },
+  'result-mortgage': createSampleState('apartment'),
+  'result-us-loan': createOfferState({
+    ...US_MARKET_FIELDS,
+    amount: 10_000_00,
+    rateValue: 13.94,
+    termMonths: 36,
+    fees: [buildFee({ kind: 'ONE_TIME_PCT', value: 5, fromMonth: 0 })],
+  }),
+  'result-ignored-events': createOfferState({
+    extraPayments: [buildExtraPayment()],
+    rateChanges: [buildRateChange({ fromMonth: 11 })],
+  }),
+  'result-without-apr': createOfferState(OFFER_WITHOUT_APR),
+  'result-table': { ...createSampleState('car-bank'), enterState: openTable },
+  'result-table-markers': { ...createSampleState('apartment'), enterState: openTable },
+  'result-table-largest': { ...LARGEST_STATE, enterState: openTable },
+  'result-apr-info': {
+    ...createSampleState('first-home'),
+    enterState: (app) => app.tapButton('figures.realApr'),
+  },
+  'result-what-if': {
+    ...createSampleState('car-bank'),
+    enterState: (app) =>
+      app.tapButton('whatIf.SHORTER_TERM', {
+        term: app.getText('formats.monthCount', { count: 36 }),
+      }),
+  },
+  'result-save-failed': {
+    ...createSampleState('car-bank'),
+    async enterState(app) {
+      await app.page.evaluate(() => {
+        Storage.prototype.setItem = () => {
+          throw new Error('QuotaExceededError');
+        };
+      });
+      await app.tapButton('result.edit');
+      await app.tapButton('form.calculate');
+      await app.tapButton('result.update');
+    },
+  },
+  'result-exporting': {
+    ...createSampleState('car-bank'),
+    async enterState(app) {
+      // The stand-in waits for a load event, which this window has already fired.
+      await app.page.evaluate(() => void (window.open = () => window));
+      await app.tapButton('result.exportPdf');
+    },
+  },
+  'result-export-failed': {
+    ...createSampleState('car-bank'),
+    async enterState(app) {
+      await app.page.evaluate(() => void (window.open = () => null));
+      await app.tapButton('result.exportPdf');
+    },
+  },
+};
