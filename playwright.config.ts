@@ -20,12 +20,13 @@ export default defineConfig({
     isMobile: true,
     locale: 'en-US',
     timezoneId: 'America/Bogota',
-    launchOptions: { executablePath: findChromium() },
+    // Phones do not hint fonts, and hinting changes the width of text.
+    launchOptions: { executablePath: findChromium(), args: ['--font-render-hinting=none'] },
   },
   projects: [
     { name: 'e2e', testDir: 'test/e2e' },
     { name: 'screenshots', testDir: 'test/screenshots' },
-    { name: 'bench', testDir: 'bench', timeout: 600_000 },
+    { name: 'bench', testDir: 'bench' },
   ],
   webServer: {
     command: `npx sirv dev/dist --single --quiet --host ${PREVIEW_HOST} --port ${PREVIEW_PORT}`,

@@ -2,9 +2,9 @@ import '@expo/metro-runtime';
 import { Platform } from 'react-native';
 
 import { browserServices } from './browserServices';
+import { storeSamplesOnRequest } from './storeSamplesOnRequest';
 import { registerApp } from '../components/app/registerApp';
 import { nativeServices } from '../lib/platform/nativeServices';
-import { storeSamplesOnRequest } from './storeSamplesOnRequest';
 import './preview.css';
 
 if (Platform.OS === 'web') {

@@ -1,5 +1,5 @@
 import { useMemo, type ReactElement } from 'react';
-import { G, Path } from 'react-native-svg';
+import { Path, Rect } from 'react-native-svg';
 
 import { AxisLabels } from './AxisLabels';
 import { ChartCanvas } from './ChartCanvas';
@@ -7,11 +7,12 @@ import { ChartSlider, type ChartSelection } from './ChartSlider';
 import type { ColorToken } from '../../constants/theme';
 import { useCardContentWidth } from '../../hooks/useCardContentWidth';
 import { usePalette } from '../../hooks/usePalette';
-import { buildBarPaths, findBarIndex } from '../../lib/charts/barGeometry';
+import { buildLayerPaths, findBarIndex, getBarSpan } from '../../lib/charts/barGeometry';
 import { listAxisIndices } from '../../lib/charts/listAxisIndices';
 
 const PLOT_HEIGHT = 112;
-const UNSELECTED_OPACITY = 0.5;
+const MARKER_GAP = 5;
+const MARKER_HEIGHT = 3;
 const MAX_LABELED_BAR_COUNT = 5;
 
 type Props = ChartSelection & {
@@ -29,8 +30,8 @@ export function StackedBarChart({
 }: Props): ReactElement {
   const palette = usePalette();
   const width = useCardContentWidth();
-  const barPaths = useMemo(
-    () => buildBarPaths(stacks, { width, height: PLOT_HEIGHT }),
+  const layerPaths = useMemo(
+    () => buildLayerPaths(stacks, { width, height: PLOT_HEIGHT }),
     [stacks, width],
   );
   const maxIndex = stacks.length - 1;
@@ -43,16 +44,17 @@ export function StackedBarChart({
       maxIndex={maxIndex}
       getIndexAtX={(x) => findBarIndex(x, width, stacks.length)}
     >
-      <ChartCanvas width={width} height={PLOT_HEIGHT}>
+      <ChartCanvas width={width} height={PLOT_HEIGHT + MARKER_GAP + MARKER_HEIGHT}>
         {layerColors.map((color, layerIndex) => (
-          <G key={color} fill={palette[color]}>
-            <Path
-              d={barPaths.map((bar) => bar[layerIndex]).join('')}
-              fillOpacity={UNSELECTED_OPACITY}
-            />
-            <Path d={barPaths[selection.selectedIndex][layerIndex]} />
-          </G>
+          <Path key={color} d={layerPaths[layerIndex]} fill={palette[color]} />
         ))}
+        <Rect
+          {...getBarSpan(selection.selectedIndex, width, stacks.length)}
+          y={PLOT_HEIGHT + MARKER_GAP}
+          height={MARKER_HEIGHT}
+          rx={MARKER_HEIGHT / 2}
+          fill={palette.textPrimary}
+        />
       </ChartCanvas>
       <AxisLabels labels={labeledIndices.map(formatAxisLabel)} isCentered={isEveryBarLabeled} />
     </ChartSlider>

@@ -37,7 +37,7 @@ export function ComparisonTable({ columns }: Props): ReactElement {
 
   return (
     <RowGroup>
-      <View className={clsx('px-2 py-3', isStacked ? 'gap-2' : 'flex-row')}>
+      <View className={clsx('px-2 py-3', isStacked ? 'gap-2' : 'flex-row gap-0.5')}>
         {columns.map(({ offer }, index) => (
           <View
             key={offer.id}

@@ -26,7 +26,7 @@ export function ComparisonTableRow({ row, names, isStacked, renderValue }: Props
       <Caption aria-hidden className="px-1.5">
         {label}
       </Caption>
-      <View className={clsx(!isStacked && 'flex-row')}>
+      <View className={clsx('gap-0.5', !isStacked && 'flex-row')}>
         {row.cells.map(({ text, isBest }, index) => (
           <View
             key={index}
@@ -39,7 +39,7 @@ export function ComparisonTableRow({ row, names, isStacked, renderValue }: Props
             )}
             className={clsx(
               'flex-row items-center rounded-lg py-1 pl-1.5 pr-1',
-              isStacked ? 'gap-1.5' : 'flex-1',
+              isStacked ? 'gap-1.5' : 'flex-1 gap-px',
               isBest ? 'bg-positiveTint' : 'bg-surface',
             )}
           >

@@ -9,6 +9,7 @@ import type { TextKey } from '../../lib/i18n/catalogue';
 import { joinPhrases } from '../../lib/i18n/joinTexts';
 import type { MarketLocalizer } from '../../lib/i18n/marketLocalizer';
 import { buildPaymentPlan } from '../../lib/loan/buildPaymentPlan';
+import { getUnfinancedFees } from '../../lib/loan/planBreakdown';
 import type { Offer } from '../../lib/simulation/simulation';
 import { Button } from '../ui/Button';
 import { NumericText } from '../ui/NumericText';
@@ -35,7 +36,7 @@ function LiveResult({
   const plan = buildPaymentPlan(offer, roundingIncrement);
   const suffix = joinPhrases(
     describePaymentFrequency(offer, localizer),
-    plan.totalFees > 0 && getText('form.footerFees'),
+    getUnfinancedFees(plan) > 0 && getText('form.footerFees'),
   );
   return (
     <>

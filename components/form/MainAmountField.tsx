@@ -14,7 +14,7 @@ import { ErrorText } from '../ui/ErrorText';
 import { BareInput } from '../ui/Input';
 import { Overline, Typography } from '../ui/Typography';
 
-const FULL_SIZE_FONT = { fontSize: 44, letterSpacing: 0 };
+const FULL_SIZE_FONT = { fontSize: 44, letterSpacing: -0.8 };
 const MIN_SCALE = 0.45;
 const INPUT_HEIGHT = 56;
 const CURRENCY_SIGN = '$ ';
@@ -66,6 +66,7 @@ export function MainAmountField({ form, action }: Props): ReactElement {
             style={{
               fontFamily: FONT_FAMILIES.extrabold,
               fontSize,
+              letterSpacing: FULL_SIZE_FONT.letterSpacing * scale,
               fontVariant: ['tabular-nums'],
               height: INPUT_HEIGHT,
               paddingLeft: estimateTextWidth(CURRENCY_SIGN, FULL_SIZE_FONT) * scale,

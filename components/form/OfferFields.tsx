@@ -64,7 +64,7 @@ export function OfferFields({ form }: Props): ReactElement {
           onChangeText={(advanceFeeText) => updateDraft({ advanceFeeText })}
         />
       )}
-      <Columns minWidths={[220, 150]} hasLabels>
+      <Columns minWidths={[170, 156]} hasLabels>
         <TextField
           label={getText('form.name')}
           value={draft.name}

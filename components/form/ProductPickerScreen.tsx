@@ -29,7 +29,7 @@ export function ProductPickerScreen(): ReactElement {
   const openDraft = useDraftStore((state) => state.openDraft);
 
   function openForm(product: Product): void {
-    const name = createUniqueName(getText(`products.${product}.title`), simulations);
+    const name = createUniqueName(getText(`products.${product}.defaultName`), simulations);
     openDraft(createEmptyDraft({ product, marketCode, name, startDate: today }));
     pushRoute('/simulation-form');
   }

@@ -43,7 +43,6 @@ export function TermField({
           <Input
             label={label}
             value={draft.termText}
-            placeholder="0"
             inputMode="numeric"
             suffix={<InputUnit>{getText('form.monthsUnit')}</InputUnit>}
             validation={validation}
@@ -53,7 +52,8 @@ export function TermField({
         <View className="flex-1 overflow-hidden pr-4">
           <ChipGroup
             label={getText('form.commonTerms')}
-            options={options}
+            // The usual mortgage terms are the longest, and only the first chips are in view.
+            options={isMortgage ? [...options].reverse() : options}
             selectedValue={termMonths}
             onSelect={(months) => updateDraft({ termText: String(months) })}
           />

@@ -3,7 +3,6 @@ import { InputUnit, type FramedInputProps } from '../ui/Input';
 export const CURRENCY_PREFIX = <InputUnit>$</InputUnit>;
 
 export const PERCENT_INPUT_PROPS: Partial<FramedInputProps> = {
-  placeholder: '0',
   inputMode: 'decimal',
   suffix: <InputUnit>%</InputUnit>,
 };

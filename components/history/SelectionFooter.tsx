@@ -18,10 +18,10 @@ export function SelectionFooter(): ReactElement {
   useBackButton(useIsFocused(), cancelSelection);
 
   return (
-    <View className="px-4 py-3">
+    <View className="border-t border-border px-4 py-3">
       <Button
         label={canCompare ? getText('history.compareCount', { count }) : getText('compare.title')}
-        isDisabled={!canCompare}
+        variant={canCompare ? 'primary' : 'unavailable'}
         onPress={() => pushRoute('/compare')}
       />
     </View>

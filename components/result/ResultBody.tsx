@@ -10,6 +10,7 @@ import { ScheduleView } from './ScheduleView';
 import type { AnalysisProps } from './types';
 import { WhatIfCard } from './WhatIfCard';
 import { YearlyCostCard } from './YearlyCostCard';
+import { SCREEN_GUTTER } from '../../constants/theme';
 import { useDraftStore, useToastStore } from '../../hooks/useStores';
 import { MONTHS_PER_YEAR } from '../../lib/loan/calendar';
 import type { Offer } from '../../lib/simulation/simulation';
@@ -17,31 +18,46 @@ import { ScreenBody } from '../ui/ScreenBody';
 import { SegmentedControl } from '../ui/SegmentedControl';
 
 const VIEW_NAMES = ['charts', 'table'] as const;
+type ViewName = (typeof VIEW_NAMES)[number];
 
 export const ResultBody = memo(function ResultBody(props: AnalysisProps): ReactElement {
   const { getText } = props.localizer;
   const { finalTerm } = props.analysis.plan;
-  const [viewName, setViewName] = useState<(typeof VIEW_NAMES)[number]>('charts');
+  const [viewName, setViewName] = useState<ViewName>('charts');
   const scrollViewRef = useRef<ScrollView>(null);
+  const overviewHeightRef = useRef(0);
   const isMotionReduced = useReducedMotion();
   const reviseOffer = useDraftStore((state) => state.reviseOffer);
   const reportStatus = useToastStore((state) => state.reportStatus);
 
+  function scrollToOffset(y: number): void {
+    scrollViewRef.current?.scrollTo({ y, animated: !isMotionReduced });
+  }
+
+  function selectView(name: ViewName): void {
+    setViewName(name);
+    if (name === 'table') scrollToOffset(overviewHeightRef.current + SCREEN_GUTTER);
+  }
+
   function applyOffer(offer: Offer): void {
     reviseOffer(offer);
     reportStatus('success', getText('whatIf.applied'));
-    scrollViewRef.current?.scrollTo({ y: 0, animated: !isMotionReduced });
+    scrollToOffset(0);
   }
 
   return (
     <ScreenBody>
       <ScrollView ref={scrollViewRef} contentContainerClassName="gap-4 px-4 pb-6 pt-1">
-        <ResultOverview {...props} />
+        <View
+          onLayout={({ nativeEvent }) => (overviewHeightRef.current = nativeEvent.layout.height)}
+        >
+          <ResultOverview {...props} />
+        </View>
         <SegmentedControl
           label={getText('result.views')}
           options={VIEW_NAMES.map((name) => ({ value: name, label: getText(`result.${name}`) }))}
           selectedValue={viewName}
-          onSelect={setViewName}
+          onSelect={selectView}
         />
         {/* The key resets the selected month and year, which a new term may not have. */}
         <View key={finalTerm}>

@@ -44,7 +44,7 @@ export function ResultFooter({
         </View>
         <Button
           label={getText(SAVE_LABEL_KEYS[saveStatus])}
-          isDisabled={isSaved}
+          variant={isSaved ? 'completed' : 'primary'}
           onPress={() => saveOffer(() => reportStatus('success', getText('result.savedToast')))}
         />
       </Columns>

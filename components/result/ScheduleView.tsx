@@ -5,6 +5,7 @@ import { MoneyColumns } from './MoneyColumns';
 import { MARKER_ICONS, PinnedColumn } from './PinnedColumn';
 import type { AnalysisProps } from './types';
 import { describeLoanYear, listUsedMarkers } from '../../lib/descriptions/describeSchedule';
+import { joinDetails } from '../../lib/i18n/joinTexts';
 import { listLoanYears } from '../../lib/loan/planBreakdown';
 import { ChipGroup } from '../ui/ChipGroup';
 import { Icon } from '../ui/Icon';
@@ -52,7 +53,12 @@ export function ScheduleView({
         </View>
       </RowGroup>
       <View className="flex-row flex-wrap gap-x-4 px-1">
-        <Caption>{getText('table.amountsIn', { currency: offer.currency })}</Caption>
+        <Caption>
+          {joinDetails(
+            getText('table.amountsIn', { currency: offer.currency }),
+            getText('table.scrollHint'),
+          )}
+        </Caption>
         {listUsedMarkers(table.lines).map((marker) => (
           <View key={marker} className="flex-row items-center gap-1">
             <Icon {...MARKER_ICONS[marker]} />

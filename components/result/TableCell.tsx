@@ -4,7 +4,7 @@ import { View, type ViewProps } from 'react-native';
 
 import { useFontScale } from '../../hooks/useFontScale';
 
-const BASE_ROW_HEIGHT = 38;
+const BASE_ROW_HEIGHT = 36;
 
 /** The pinned and the scrolling columns are separate views, so they share one row height. */
 export function useTableRowHeight(): number {

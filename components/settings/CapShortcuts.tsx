@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { shallow } from 'zustand/shallow';
 
 import { useLocalizer } from '../../hooks/useLocalizer';
 import { useToday } from '../../hooks/useToday';
@@ -25,16 +26,18 @@ export function CapShortcuts({ rule, onSave }: Props): ReactElement {
         accessory={null}
         onPress={() => onSave({ ...rule, capEffectiveDate: today })}
       />
-      <Row
-        icon="refresh-outline"
-        title={getText('settings.resetCap')}
-        subtitle={joinPhrases(
-          formatCap(bundledRule),
-          getText('usury.asOf', { date: formatDate(bundledRule.capEffectiveDate) }),
-        )}
-        accessory={null}
-        onPress={() => onSave(bundledRule)}
-      />
+      {!shallow(rule, bundledRule) && (
+        <Row
+          icon="refresh-outline"
+          title={getText('settings.resetCap')}
+          subtitle={joinPhrases(
+            formatCap(bundledRule),
+            getText('usury.asOf', { date: formatDate(bundledRule.capEffectiveDate) }),
+          )}
+          accessory={null}
+          onPress={() => onSave(bundledRule)}
+        />
+      )}
     </RowGroup>
   );
 }

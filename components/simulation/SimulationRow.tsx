@@ -60,8 +60,8 @@ export function SimulationRow({ simulation, leading, ...touchableProps }: Props)
               {installment}
             </NumericText>
           </LabeledValue>
-          <View className="flex-row flex-wrap justify-between gap-x-1">
-            <Caption className="shrink">{subtitle}</Caption>
+          <View className="flex-row flex-wrap justify-end gap-x-1">
+            <Caption className="shrink grow">{subtitle}</Caption>
             <View className="flex-row items-center gap-1">
               {usuryIcon && <Icon {...usuryIcon} size={13} />}
               <Caption color={usuryIcon?.color ?? 'textTertiary'}>{apr}</Caption>

@@ -8,35 +8,30 @@ import type { ColorToken } from '../../constants/theme';
 
 const MAX_LABEL_FONT_SCALE = 1.5;
 
-type ButtonVariant = 'primary' | 'secondary' | 'danger';
+type ButtonVariant = 'primary' | 'secondary' | 'danger' | 'completed' | 'unavailable';
 
-const APPEARANCES: Record<ButtonVariant | 'disabled', { className: string; color: ColorToken }> = {
+const APPEARANCES: Record<ButtonVariant, { className: string; color: ColorToken }> = {
   primary: { className: 'bg-textPrimary', color: 'background' },
   secondary: { className: 'bg-surfaceRaised', color: 'textPrimary' },
   danger: { className: 'bg-dangerTint', color: 'danger' },
-  disabled: { className: 'bg-surfaceRaised', color: 'textTertiary' },
+  completed: { className: 'bg-positiveTint', color: 'positive' },
+  unavailable: { className: 'bg-surfaceRaised', color: 'textTertiary' },
 };
 
 export type ButtonProps = {
   label: string;
   icon?: IconName;
+  /** A completed or unavailable button is disabled. */
   variant?: ButtonVariant;
-  isDisabled?: boolean;
   onPress: () => void;
 };
 
-export function Button({
-  label,
-  icon,
-  variant = 'primary',
-  isDisabled,
-  onPress,
-}: ButtonProps): ReactElement {
-  const { className, color } = APPEARANCES[isDisabled ? 'disabled' : variant];
+export function Button({ label, icon, variant = 'primary', onPress }: ButtonProps): ReactElement {
+  const { className, color } = APPEARANCES[variant];
   return (
     <Touchable
       aria-label={label}
-      disabled={isDisabled}
+      disabled={variant === 'completed' || variant === 'unavailable'}
       className={clsx(
         'min-h-control flex-row items-center justify-center gap-2 rounded-full px-4 py-2',
         className,

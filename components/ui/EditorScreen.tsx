@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 import { Directions, Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { SlideInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -10,9 +10,13 @@ import { FormLayout } from './FormLayout';
 import { SheetHeader } from './SheetHeader';
 import { SheetProvider } from './SheetProvider';
 import { SheetSurface } from './SheetSurface';
-import { BACKDROP_OPACITY, SCREEN_GUTTER } from '../../constants/theme';
+import { BACKDROP_OPACITY } from '../../constants/theme';
 import type { EditorControls } from '../../hooks/useEditorForm';
 import { useScreenRouter } from '../../hooks/useScreenRouter';
+
+// A tall phone keeps the header of the screen underneath in view.
+const MIN_TALL_WINDOW_HEIGHT = 750;
+const HEADER_HEIGHT = 64;
 
 type Props<Value> = {
   form: EditorControls<Value>;
@@ -25,7 +29,7 @@ type Props<Value> = {
   children: ReactNode;
 };
 
-/** A modal route that looks like a sheet. It is full height, which leaves room for the keyboard. */
+/** A modal route that looks like a sheet. It is always tall, which leaves room for the keyboard. */
 export function EditorScreen<Value>({
   form,
   title,
@@ -35,6 +39,7 @@ export function EditorScreen<Value>({
   children,
 }: Props<Value>): ReactElement {
   const insets = useSafeAreaInsets();
+  const uncoveredHeight = useWindowDimensions().height < MIN_TALL_WINDOW_HEIGHT ? 0 : HEADER_HEIGHT;
   const { goBack } = useScreenRouter();
   const swipeDown = Gesture.Fling().direction(Directions.DOWN).runOnJS(true).onStart(goBack);
 
@@ -53,7 +58,7 @@ export function EditorScreen<Value>({
       />
       <Animated.View
         entering={SlideInDown}
-        style={{ flex: 1, marginTop: insets.top + SCREEN_GUTTER }}
+        style={{ flex: 1, marginTop: insets.top + uncoveredHeight }}
         onAccessibilityEscape={goBack}
       >
         <SheetSurface />

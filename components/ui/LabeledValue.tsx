@@ -11,8 +11,8 @@ type Props = { label: ReactNode; children: ReactNode };
 export function LabeledValue({ label, children }: Props): ReactElement {
   const minLabelWidth = MIN_LABEL_WIDTH * useFontScale('row');
   return (
-    <View className="flex-row flex-wrap items-center gap-x-2">
-      <View className="shrink grow" style={{ flexBasis: minLabelWidth }}>
+    <View className="flex-row flex-wrap items-center justify-end gap-x-2">
+      <View className="min-w-[45%] shrink grow" style={{ flexBasis: minLabelWidth }}>
         {label}
       </View>
       {children}

@@ -54,10 +54,11 @@ export function listFigureRows(columns: readonly ComparisonColumn[]): Comparison
   ];
 }
 
-/** Only a status that is within the cap can be the best one. */
+/** Within the cap is the best status, but is not ranked against one that was not checked. */
 export function buildUsuryRow(columns: readonly ComparisonColumn[]): ComparisonRow {
+  const isRanked = columns.every(({ usuryStatus }) => usuryStatus !== 'HOUSING_CAP_UNCHECKED');
   const statuses = columns.map(({ usuryStatus, localizer }) => ({
-    value: usuryStatus === 'WITHIN_CAP' ? 0 : null,
+    value: isRanked && usuryStatus === 'WITHIN_CAP' ? 0 : null,
     text: localizer.getText(`usury.statuses.${usuryStatus}`),
   }));
   return buildRow('usury.title', statuses);

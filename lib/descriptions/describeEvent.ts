@@ -54,7 +54,7 @@ function describeFee(fee: Fee, localizer: MarketLocalizer): EventDescription {
 function describeRateChange(change: RateChange, localizer: Localizer): EventDescription {
   return {
     title: localizer.formatRate(change),
-    detail: `${localizer.getText('editors.fromMonth')} ${change.fromMonth}`,
+    detail: localizer.getText('events.fromMonth', { month: change.fromMonth }),
   };
 }
 

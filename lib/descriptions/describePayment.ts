@@ -3,7 +3,7 @@ import type { Localizer } from '../i18n/localizer';
 import type { MarketLocalizer } from '../i18n/marketLocalizer';
 import { sumBy } from '../loan/arithmetic';
 import type { PaymentPlan } from '../loan/buildPaymentPlan';
-import { getMonthlyExtra } from '../loan/planBreakdown';
+import { getMonthlyExtra, getUnfinancedFees } from '../loan/planBreakdown';
 import type { LoanTerms } from '../loan/types';
 import type { OfferAnalysis } from '../simulation/analyzeOffer';
 
@@ -24,14 +24,15 @@ export function describePaymentFrequency(terms: LoanTerms, { getText }: Localize
   return getText(isInstallmentFixed(terms) ? 'payment.perMonth' : 'payment.firstMonth');
 }
 
-/** Says what fees add to the installment; null for a plan without fees. */
+/** Says what fees add to the installment; null when they add nothing. */
 export function describeAddedFees(
   plan: PaymentPlan,
   { getText, formatMoney }: MarketLocalizer,
 ): string | null {
-  if (plan.totalFees === 0) return null;
+  const addedFees = getUnfinancedFees(plan);
+  if (addedFees === 0) return null;
   if (plan.firstPayment === plan.installment) {
-    return getText('payment.plusFees', { amount: formatMoney(plan.totalFees) });
+    return getText('payment.plusFees', { amount: formatMoney(addedFees) });
   }
   const textKey = plan.finalTerm === 1 ? 'payment.withFeesOnce' : 'payment.withFees';
   return getText(textKey, { amount: formatMoney(plan.firstPayment) });

@@ -65,6 +65,7 @@ export function buildSchedule(terms: LoanTerms): ScheduleRow[] {
   const extraAmountsByMonth = indexExtraAmounts(terms);
   const rows: ScheduleRow[] = [];
   let loan = getInitialLoanState(terms);
+  const startingBalance = loan.balance;
 
   for (let period = 1; loan.balance > 0; period++) {
     const rateChange = rateChangesByMonth.get(period);
@@ -75,7 +76,11 @@ export function buildSchedule(terms: LoanTerms): ScheduleRow[] {
     const principal = payPrincipal(loan);
     const extraAmounts = extraAmountsByMonth[period];
     const extra = extraAmounts
-      ? payExtraAmounts(loan, extraAmounts, getPayoffTolerance(period, terms.currency))
+      ? payExtraAmounts(
+          loan,
+          extraAmounts,
+          getPayoffTolerance(period, startingBalance, terms.currency),
+        )
       : 0;
 
     rows.push({

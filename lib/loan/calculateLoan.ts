@@ -15,11 +15,12 @@ export function calculateLoan(terms: LoanTerms, usuryCapAE: number): LoanResult 
 
   let totalInterest = 0;
   let totalFees = upfrontFees.financed + upfrontFees.withheld;
-  const outflows: number[] = [];
-  for (const row of rows) {
+  const outflows = new Array<number>(rows.length);
+  for (let index = 0; index < rows.length; index++) {
+    const row = rows[index];
     totalInterest += row.interest;
     totalFees += row.fees;
-    outflows.push(row.installment + row.fees + row.extra);
+    outflows[index] = row.installment + row.fees + row.extra;
   }
 
   // Fees only add cost, so the IRR is at least the lowest rate charged.

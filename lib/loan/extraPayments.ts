@@ -1,4 +1,4 @@
-import { CASH_UNITS } from './money';
+import { CASH_UNITS, roundToIncrement } from './money';
 import type { Currency, ExtraPaymentMode, LoanTerms } from './types';
 
 export type ExtraAmounts = Record<ExtraPaymentMode, number>;
@@ -20,10 +20,16 @@ export function indexExtraAmounts(terms: LoanTerms): (ExtraAmounts | undefined)[
 }
 
 /**
- * Returns how far the displayed balance of `period` can be from the exact one: half a cash unit
- * for each rounded installment, and half for the interest carry. An extra payment that leaves no
- * more than this closes the loan, so that paying the displayed balance always does.
+ * Returns how far the displayed balance of `period` can be below the exact one: half a cash unit
+ * for each rounded installment, half for the interest carry, and whatever rounding took off
+ * `startingBalance`. An extra payment that leaves no more than this closes the loan.
  */
-export function getPayoffTolerance(period: number, currency: Currency): number {
-  return ((period + 1) / 2) * CASH_UNITS[currency];
+export function getPayoffTolerance(
+  period: number,
+  startingBalance: number,
+  currency: Currency,
+): number {
+  const cashUnit = CASH_UNITS[currency];
+  const hiddenFraction = Math.max(startingBalance - roundToIncrement(startingBalance, cashUnit), 0);
+  return ((period + 1) / 2) * cashUnit + hiddenFraction;
 }

@@ -47,6 +47,11 @@ export function listBalances(rows: readonly ScheduleRow[]): number[] {
   return [...rows.map((row) => row.openingBalance), 0];
 }
 
+/** Returns the fees that are paid on top of the installments, which repay the financed ones. */
+export function getUnfinancedFees(plan: PaymentPlan): number {
+  return plan.totalFees - plan.upfrontFees.financed;
+}
+
 /** Returns the extra payment that every month includes. The last row pays only what is left. */
 export function getMonthlyExtra({ rows }: PaymentPlan): number {
   return rows.length > 2 ? Math.min(...rows.slice(0, -1).map((row) => row.extra)) : 0;

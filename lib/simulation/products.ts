@@ -36,6 +36,6 @@ export const PRODUCT_RULES: Record<Product, ProductRule> = {
     group: 'loan',
     minTermMonths: 12,
     maxTermMonths: 360,
-    commonTermMonths: [120, 180, 240, 300, 360],
+    commonTermMonths: [120, 180, 240, 360],
   },
 };

@@ -2,20 +2,14 @@ import type { Locator, Page } from '@playwright/test';
 
 import type { TextKey } from '../../lib/i18n/catalogue';
 import type { Localizer } from '../../lib/i18n/localizer';
-import type { Settings } from '../../lib/settings/settings';
 import type { Product } from '../../lib/simulation/products';
-import type { Simulation } from '../../lib/simulation/simulation';
-import { serializeDocument } from '../../lib/storage/createStoredDocument';
+import { serializeStoredData, type StoredData } from '../fixtures/storedData';
+import { createNamePattern } from '../support/createNamePattern';
 
 const DRAG_STEP_COUNT = 12;
+const FLING_TIMEOUT_MS = 200;
 
-export type StoredData = { simulations?: Simulation[]; settings?: Partial<Settings> };
 type Role = Parameters<Page['getByRole']>[0];
-
-function createPrefixPattern(text: string) {
-  const escapedText = text.replace(/[.*+?^${}()|[\]\\]/g, '\\$&').replace(/\s/g, '\\s');
-  return new RegExp(`^${escapedText}(,|$)`);
-}
 
 /** Operates the exported preview by touch, finding controls by their text in the page's language. */
 export class PreviewDriver {
@@ -29,7 +23,7 @@ export class PreviewDriver {
 
   /** `storedData` is written only to an empty store, so that it does not undo changes on reload. */
   async openApp(path = '/', storedData: StoredData = {}) {
-    const entries = Object.entries(storedData).map(([key, data]) => [key, serializeDocument(data)]);
+    const entries = Object.entries(serializeStoredData(storedData));
     await this.page.addInitScript((storedEntries) => {
       if (localStorage.length > 0) return;
       for (const [key, text] of storedEntries) localStorage.setItem(key, text);
@@ -45,7 +39,7 @@ export class PreviewDriver {
 
   /** Finds the topmost control whose accessible name starts with `name`. */
   getControl(role: Role, name: string) {
-    return this.page.getByRole(role, { name: createPrefixPattern(name) }).last();
+    return this.page.getByRole(role, { name: createNamePattern(name) }).last();
   }
 
   getVisibleText(text: string) {
@@ -105,6 +99,8 @@ export class PreviewDriver {
         touchPoints: [{ x: box.x + box.width * fraction, y: box.y + box.height / 2 }],
       });
     }
+    // Lifting a moving finger starts a fling, and Chromium spends the next tap on stopping it.
+    await this.page.waitForTimeout(FLING_TIMEOUT_MS);
     await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
   }
 

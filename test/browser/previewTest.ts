@@ -1,7 +1,7 @@
 import { test as baseTest, expect } from '@playwright/test';
 
-import { LOCALIZERS } from '../../lib/i18n/localizer';
 import { PreviewDriver } from './PreviewDriver';
+import { LOCALIZERS } from '../../lib/i18n/localizer';
 
 /** A test with a driver. It fails on any console error, and on any request beyond the app's files. */
 export const test = baseTest.extend<{ app: PreviewDriver }>({

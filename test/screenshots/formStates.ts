@@ -1,5 +1,5 @@
-import type { PreviewDriver } from '../browser/PreviewDriver';
 import { LARGEST_DATA, SAMPLE_DATA, type ScreenState } from './screenState';
+import type { PreviewDriver } from '../browser/PreviewDriver';
 
 function enterLoan(app: PreviewDriver, rate = '19,5') {
   return app.enterOffer('PERSONAL_LOAN', { amount: '20000000', rate, term: '36' });

@@ -1,3 +1,4 @@
+import { LARGEST_DATA, SAMPLE_DATA, type ScreenState } from './screenState';
 import {
   buildExtraPayment,
   buildFee,
@@ -9,7 +10,6 @@ import type { Offer } from '../../lib/simulation/simulation';
 import type { PreviewDriver } from '../browser/PreviewDriver';
 import { OFFER_WITHOUT_APR } from '../fixtures/extremeOffers';
 import { OUTDATED_CAP_TIME } from '../fixtures/time';
-import { LARGEST_DATA, SAMPLE_DATA, type ScreenState } from './screenState';
 
 function createSampleState(id: string): ScreenState {
   return { path: `/result?id=${id}`, storedData: SAMPLE_DATA };

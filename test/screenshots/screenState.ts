@@ -1,7 +1,8 @@
 import { buildSimulation, US_MARKET_FIELDS } from '../../dev/builders';
 import { buildSampleSimulations } from '../../dev/sampleSimulations';
-import type { PreviewDriver, StoredData } from '../browser/PreviewDriver';
+import type { PreviewDriver } from '../browser/PreviewDriver';
 import { LARGEST_OFFER } from '../fixtures/extremeOffers';
+import type { StoredData } from '../fixtures/storedData';
 import { CURRENT_TIME } from '../fixtures/time';
 
 export type ScreenState = {

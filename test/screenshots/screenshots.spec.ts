@@ -1,10 +1,10 @@
 import type { Page } from '@playwright/test';
 
-import { test } from '../browser/previewTest';
-import { CURRENT_TIME } from '../fixtures/time';
 import { FORM_STATES } from './formStates';
 import { RESULT_STATES } from './resultStates';
 import { TAB_STATES } from './tabStates';
+import { test } from '../browser/previewTest';
+import { CURRENT_TIME } from '../fixtures/time';
 
 const OUTPUT_DIRECTORY = 'artifacts/screenshots';
 const ANIMATION_TIMEOUT_MS = 800;

@@ -1,6 +1,6 @@
+import { LARGEST_DATA, SAMPLE_DATA, type ScreenState } from './screenState';
 import { LONGEST_NAME } from '../fixtures/extremeOffers';
 import { OUTDATED_CAP_TIME } from '../fixtures/time';
-import { LARGEST_DATA, SAMPLE_DATA, type ScreenState } from './screenState';
 
 const CAR_NAMES = ['Carro · Banco Norte', 'Carro · Cooperativa', 'Carro · Fintech'];
 const HISTORY_STATE: ScreenState = { path: '/history', storedData: SAMPLE_DATA };
