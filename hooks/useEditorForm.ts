@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { shallow } from 'zustand/shallow';
 
 import { useDiscardGuard, type DiscardGuard } from './useDiscardGuard';
-import { useFieldErrors, type FieldValidation } from './useFieldErrors';
 import { useScreenRouter } from './useScreenRouter';
+import { describeFieldError } from '../lib/descriptions/describeFieldError';
 import type { FormResult } from '../lib/form/fieldResult';
 import type { MarketLocalizer } from '../lib/i18n/marketLocalizer';
 
@@ -12,15 +12,13 @@ export type FormBinding<Draft, FieldName> = Readonly<{
   draft: Draft;
   localizer: MarketLocalizer;
   updateDraft: (changes: Partial<Draft>) => void;
-  getValidation: (fieldName: FieldName) => FieldValidation;
+  getErrorMessage: (fieldName: FieldName) => string | undefined;
 }>;
 
 export type EditorControls<Value> = Readonly<{
   /** Null while any field is invalid. */
   value: Value | null;
   discardGuard: DiscardGuard;
-  failedSubmitCount: number;
-  reportFailedSubmit: () => void;
   /** Closes the editor without asking about its input. */
   closeEditor: () => void;
 }>;
@@ -41,16 +39,15 @@ export function useEditorForm<Draft extends object, Value, FieldName extends str
   const [initialDraft] = useState(createDraft);
   const [draft, setDraft] = useState(initialDraft);
   const { value, errors } = validateDraft(draft);
-  const fieldErrors = useFieldErrors(errors, localizer);
   const discardGuard = useDiscardGuard(!shallow(draft, initialDraft));
 
   return {
-    ...fieldErrors,
     draft,
     localizer,
     value,
     discardGuard,
     updateDraft: (changes) => setDraft((currentDraft) => ({ ...currentDraft, ...changes })),
+    getErrorMessage: (fieldName) => describeFieldError(errors[fieldName], localizer),
     closeEditor() {
       discardGuard.disableGuard();
       goBack();

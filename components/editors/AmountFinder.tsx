@@ -9,12 +9,13 @@ import { isOneTimeKind } from '../../lib/loan/fees';
 import { MoneyField } from '../form/MoneyField';
 import { RateField } from '../form/RateField';
 import { TermField } from '../form/TermField';
-import type { DraftScreenProps } from '../form/withDraft';
+import { useSimulationDraft } from '../form/useDraftSlice';
 import { Banner } from '../ui/Banner';
 import { EditorScreen } from '../ui/EditorScreen';
 import { Typography } from '../ui/Typography';
 
-export function AmountFinder({ simulationDraft }: DraftScreenProps): ReactElement {
+export function AmountFinder(): ReactElement {
+  const simulationDraft = useSimulationDraft();
   const localizer = useMarketLocalizer(simulationDraft.marketCode);
   const { getText, formatExactMoney, formatAmountInput } = localizer;
   const updateSimulationDraft = useDraftStore((state) => state.updateDraft);
@@ -57,7 +58,7 @@ export function AmountFinder({ simulationDraft }: DraftScreenProps): ReactElemen
         hint={hasRecurringFees ? getText('finders.includesFees') : undefined}
         localizer={localizer}
         text={draft.paymentText}
-        validation={form.getValidation('payment')}
+        errorMessage={form.getErrorMessage('payment')}
         onChangeText={(paymentText) => form.updateDraft({ paymentText })}
       />
       <RateField form={form} label={getText('form.rate')} marketCode={draft.marketCode} />

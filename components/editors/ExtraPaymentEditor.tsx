@@ -13,7 +13,7 @@ import {
 import { getLastEventMonth } from '../../lib/form/simulationDraft';
 import { EXTRA_PAYMENT_MODES } from '../../lib/loan/types';
 import { MoneyField } from '../form/MoneyField';
-import type { DraftScreenProps } from '../form/withDraft';
+import { useSimulationDraft } from '../form/useDraftSlice';
 import { ChipGroup } from '../ui/ChipGroup';
 import { Field } from '../ui/Field';
 import { SegmentedControl } from '../ui/SegmentedControl';
@@ -25,7 +25,8 @@ const RECURRENCES = [
   { intervalMonths: 12, name: 'yearly' },
 ] as const;
 
-export function ExtraPaymentEditor({ simulationDraft }: DraftScreenProps): ReactElement {
+export function ExtraPaymentEditor(): ReactElement {
+  const simulationDraft = useSimulationDraft();
   const { extraPayments, marketCode } = simulationDraft;
   const localizer = useMarketLocalizer(marketCode);
   const { getText } = localizer;
@@ -47,7 +48,7 @@ export function ExtraPaymentEditor({ simulationDraft }: DraftScreenProps): React
         label={getText('editors.extraAmount')}
         localizer={localizer}
         text={draft.amountText}
-        validation={form.getValidation('amount')}
+        errorMessage={form.getErrorMessage('amount')}
         onChangeText={(amountText) => updateDraft({ amountText })}
       />
       <Field label={getText('editors.extraFrequency')}>

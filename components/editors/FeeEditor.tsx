@@ -18,10 +18,11 @@ import {
 import { listFeePresets } from '../../lib/form/feePresets';
 import { getLastEventMonth } from '../../lib/form/simulationDraft';
 import { isOneTimeKind } from '../../lib/loan/fees';
-import type { DraftScreenProps } from '../form/withDraft';
+import { useSimulationDraft } from '../form/useDraftSlice';
 import { SelectField } from '../ui/SelectField';
 
-export function FeeEditor({ simulationDraft }: DraftScreenProps): ReactElement {
+export function FeeEditor(): ReactElement {
+  const simulationDraft = useSimulationDraft();
   const { fees, marketCode, product } = simulationDraft;
   const localizer = useMarketLocalizer(marketCode);
   const { getText } = localizer;

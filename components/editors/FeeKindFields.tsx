@@ -12,7 +12,7 @@ type Props = { form: FormBinding<FeeDraft, 'label'>; presets: readonly FeePreset
 
 /** A fee's name and kind, and the presets that fill in both. */
 export function FeeKindFields({
-  form: { draft, localizer, updateDraft, getValidation },
+  form: { draft, localizer, updateDraft, getErrorMessage },
   presets,
 }: Props): ReactElement {
   const { getText } = localizer;
@@ -38,7 +38,7 @@ export function FeeKindFields({
         label={getText('editors.feeName')}
         value={draft.label}
         placeholder={getText(`feeKinds.${draft.kind}.feeName`)}
-        validation={getValidation('label')}
+        errorMessage={getErrorMessage('label')}
         onChangeText={(label) => updateDraft({ label })}
       />
       <SelectField

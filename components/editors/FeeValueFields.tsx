@@ -14,12 +14,12 @@ type Props = {
 };
 
 export function FeeValueFields({
-  form: { draft, localizer, updateDraft, getValidation },
+  form: { draft, localizer, updateDraft, getErrorMessage },
   estimate,
 }: Props): ReactElement {
   const valueProps = {
     label: localizer.getText('editors.feeValue'),
-    validation: getValidation('value'),
+    errorMessage: getErrorMessage('value'),
     onChangeText: (valueText: string): void => updateDraft({ valueText }),
   };
   return (
@@ -39,7 +39,7 @@ export function FeeValueFields({
           label={localizer.getText('editors.feeMinimum')}
           localizer={localizer}
           text={draft.minimumAmountText}
-          validation={getValidation('minimumAmount')}
+          errorMessage={getErrorMessage('minimumAmount')}
           onChangeText={(minimumAmountText) => updateDraft({ minimumAmountText })}
         />
       )}

@@ -12,7 +12,7 @@ type Props = {
 
 /** The month of an event, or its first and last months when it recurs. */
 export function MonthFields({
-  form: { draft, localizer, updateDraft, getValidation },
+  form: { draft, localizer, updateDraft, getErrorMessage },
   isRecurring,
   lastMonth,
 }: Props): ReactElement {
@@ -24,7 +24,7 @@ export function MonthFields({
         value={draft.fromMonthText}
         placeholder={getText('editors.monthRange', { maximum: lastMonth })}
         inputMode="numeric"
-        validation={getValidation('fromMonth')}
+        errorMessage={getErrorMessage('fromMonth')}
         onChangeText={(fromMonthText) => updateDraft({ fromMonthText })}
       />
       {isRecurring && (
@@ -33,7 +33,7 @@ export function MonthFields({
           value={draft.toMonthText}
           placeholder={getText('editors.untilEnd')}
           inputMode="numeric"
-          validation={getValidation('toMonth')}
+          errorMessage={getErrorMessage('toMonth')}
           onChangeText={(toMonthText) => updateDraft({ toMonthText })}
         />
       )}

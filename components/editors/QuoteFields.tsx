@@ -11,7 +11,7 @@ type Props = { form: FormBinding<FinderDraft, QuoteFieldName> };
 
 /** An offer as a shop quotes it: a price, and so many payments of so much. */
 export function QuoteFields({ form }: Props): ReactElement {
-  const { draft, localizer, updateDraft, getValidation } = form;
+  const { draft, localizer, updateDraft, getErrorMessage } = form;
   const { getText } = localizer;
   return (
     <>
@@ -22,7 +22,7 @@ export function QuoteFields({ form }: Props): ReactElement {
         label={getText(`products.${draft.product}.amountLabel`)}
         localizer={localizer}
         text={draft.amountText}
-        validation={getValidation('amount')}
+        errorMessage={getErrorMessage('amount')}
         onChangeText={(amountText) => updateDraft({ amountText })}
       />
       {draft.product === 'MORTGAGE' && <DownPaymentField form={form} />}
@@ -31,7 +31,7 @@ export function QuoteFields({ form }: Props): ReactElement {
         label={getText('finders.quotedInstallment')}
         localizer={localizer}
         text={draft.paymentText}
-        validation={getValidation('payment')}
+        errorMessage={getErrorMessage('payment')}
         onChangeText={(paymentText) => updateDraft({ paymentText })}
       />
     </>

@@ -11,10 +11,11 @@ import {
 } from '../../lib/form/rateChangeDraft';
 import { getLastEventMonth } from '../../lib/form/simulationDraft';
 import { RateField } from '../form/RateField';
-import type { DraftScreenProps } from '../form/withDraft';
+import { useSimulationDraft } from '../form/useDraftSlice';
 import { TextField } from '../ui/TextField';
 
-export function RateChangeEditor({ simulationDraft }: DraftScreenProps): ReactElement {
+export function RateChangeEditor(): ReactElement {
+  const simulationDraft = useSimulationDraft();
   const { rateChanges, marketCode, rateType } = simulationDraft;
   const localizer = useMarketLocalizer(marketCode);
   const { getText } = localizer;
@@ -36,7 +37,7 @@ export function RateChangeEditor({ simulationDraft }: DraftScreenProps): ReactEl
         value={form.draft.fromMonthText}
         placeholder={getText('editors.monthRange', { maximum: lastMonth })}
         inputMode="numeric"
-        validation={form.getValidation('fromMonth')}
+        errorMessage={form.getErrorMessage('fromMonth')}
         onChangeText={(fromMonthText) => form.updateDraft({ fromMonthText })}
       />
       <RateField form={form} label={getText('editors.newRate')} marketCode={marketCode} />

@@ -10,12 +10,13 @@ import { applyFoundRate, findRate } from '../../lib/form/finders';
 import { MAX_RATE_AE } from '../../lib/loan/limits';
 import { convertCap, isRateAboveCap } from '../../lib/loan/rateCap';
 import type { Rate } from '../../lib/loan/types';
+import { useSimulationDraft } from '../form/useDraftSlice';
 import { UsuryAlert } from '../form/UsuryAlert';
-import type { DraftScreenProps } from '../form/withDraft';
 import { Banner } from '../ui/Banner';
 import { EditorScreen } from '../ui/EditorScreen';
 
-export function RateFinder({ simulationDraft }: DraftScreenProps): ReactElement {
+export function RateFinder(): ReactElement {
+  const simulationDraft = useSimulationDraft();
   const { marketCode, rateType } = simulationDraft;
   const localizer = useMarketLocalizer(marketCode);
   const { getText, formatRate, formatRoundedRate } = localizer;

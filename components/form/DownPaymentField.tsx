@@ -1,25 +1,56 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { CURRENCY_PREFIX, PERCENT_INPUT_PROPS } from './inputPresets';
 import { useMoneyInput } from './useMoneyInput';
 import type { FormBinding } from '../../hooks/useEditorForm';
-import { getLoanAmount, validateDownPayment } from '../../lib/form/downPayment';
+import { useFieldValidation } from '../../hooks/useFieldValidation';
+import { useLocalizer } from '../../hooks/useLocalizer';
+import {
+  getLoanAmount,
+  validateDownPayment,
+  type DownPaymentDraft,
+} from '../../lib/form/downPayment';
 import { getValueOrNull } from '../../lib/form/fieldResult';
-import type { DownPaymentUnit, SimulationDraft } from '../../lib/form/simulationDraft';
+import type { DownPaymentUnit } from '../../lib/form/simulationDraft';
 import type { Option } from '../ui/choice';
 import { Columns } from '../ui/Columns';
 import { Field } from '../ui/Field';
 import { Input } from '../ui/Input';
 import { SegmentedControl } from '../ui/SegmentedControl';
 
-type Props = { form: FormBinding<SimulationDraft, 'downPayment'> };
+type UnitControlProps = {
+  unit: DownPaymentUnit;
+  updateDraft: (changes: Partial<DownPaymentDraft>) => void;
+};
+
+/** Memoized, because its field re-renders on every keystroke in the property value. */
+const UnitControl = memo(function UnitControl({
+  unit,
+  updateDraft,
+}: UnitControlProps): ReactElement {
+  const { getText } = useLocalizer();
+  const unitOptions: Option<DownPaymentUnit>[] = [
+    { value: 'AMOUNT', label: '$', spokenLabel: getText('form.downPaymentUnits.AMOUNT') },
+    { value: 'PERCENT', label: '%', spokenLabel: getText('form.downPaymentUnits.PERCENT') },
+  ];
+  return (
+    <SegmentedControl
+      label={getText('form.downPaymentUnit')}
+      options={unitOptions}
+      selectedValue={unit}
+      onSelect={(downPaymentUnit) => updateDraft({ downPaymentUnit })}
+    />
+  );
+});
+
+type Props = { form: FormBinding<DownPaymentDraft, 'downPayment'> };
 
 export function DownPaymentField({
-  form: { draft, localizer, updateDraft, getValidation },
+  form: { draft, localizer, updateDraft, getErrorMessage },
 }: Props): ReactElement {
   const { getText, formatExactMoney } = localizer;
   const label = getText('form.downPayment');
-  const validation = getValidation('downPayment');
+  const validation = useFieldValidation(getErrorMessage('downPayment'));
   const onChangeText = (downPaymentText: string): void => updateDraft({ downPaymentText });
   const moneyInput = useMoneyInput({ text: draft.downPaymentText, localizer, onChangeText });
   const isPercent = draft.downPaymentUnit === 'PERCENT';
@@ -30,10 +61,6 @@ export function DownPaymentField({
   const downPayment = getValueOrNull(validateDownPayment(draft));
   const percentPreview = downPayment ? formatExactMoney(downPayment) : undefined;
   const loanAmount = getLoanAmount(draft);
-  const unitOptions: Option<DownPaymentUnit>[] = [
-    { value: 'AMOUNT', label: '$', spokenLabel: getText('form.downPaymentUnits.AMOUNT') },
-    { value: 'PERCENT', label: '%', spokenLabel: getText('form.downPaymentUnits.PERCENT') },
-  ];
 
   return (
     <Field
@@ -48,12 +75,7 @@ export function DownPaymentField({
     >
       <Columns minWidths={[180, 100]}>
         <Input {...inputProps} label={label} validation={validation} />
-        <SegmentedControl
-          label={getText('form.downPaymentUnit')}
-          options={unitOptions}
-          selectedValue={draft.downPaymentUnit}
-          onSelect={(downPaymentUnit) => updateDraft({ downPaymentUnit })}
-        />
+        <UnitControl unit={draft.downPaymentUnit} updateDraft={updateDraft} />
       </Columns>
     </Field>
   );

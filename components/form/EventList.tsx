@@ -1,13 +1,15 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { useDraftSlice } from './useDraftSlice';
 import { useMarketLocalizer } from '../../hooks/useLocalizer';
 import { useMarketRule } from '../../hooks/useMarketRule';
 import { useScreenRouter } from '../../hooks/useScreenRouter';
 import { describeEvent } from '../../lib/descriptions/describeEvent';
+import { getMaxEventCount } from '../../lib/form/productOptions';
+import { getLastEventMonth } from '../../lib/form/simulationDraft';
 import { isEventOutsideTerm, type EventListName, type LoanEvent } from '../../lib/loan/loanEvents';
 import { isRateAboveCap } from '../../lib/loan/rateCap';
-import type { MarketCode } from '../../lib/market/markets';
 import { Button } from '../ui/Button';
 import { Row, type RowStatus } from '../ui/Row';
 import { TextButton } from '../ui/TextButton';
@@ -21,21 +23,13 @@ const EDITOR_PATHS: Record<EventListName, string> = {
   extraPayments: '/extra-payment-editor',
 };
 
-export type EventListProps = {
-  listName: EventListName;
-  events: readonly LoanEvent[];
-  marketCode: MarketCode;
-  lastMonth: number;
-  maxCount: number;
-};
+type Props = { listName: EventListName };
 
-export function EventList({
-  listName,
-  events,
-  marketCode,
-  lastMonth,
-  maxCount,
-}: EventListProps): ReactElement {
+export function EventList({ listName }: Props): ReactElement {
+  const events: readonly LoanEvent[] = useDraftSlice((draft) => draft[listName]);
+  const marketCode = useDraftSlice((draft) => draft.marketCode);
+  const maxCount = useDraftSlice((draft) => getMaxEventCount(listName, draft.product));
+  const lastMonth = useDraftSlice(getLastEventMonth);
   const localizer = useMarketLocalizer(marketCode);
   const { getText } = localizer;
   const { usuryCapAE } = useMarketRule(marketCode);

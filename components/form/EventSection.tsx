@@ -1,10 +1,12 @@
-import { memo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Animated, { FadeInUp } from 'react-native-reanimated';
 
-import { EventList, type EventListProps } from './EventList';
+import { EventList } from './EventList';
+import { useDraftError, useDraftSlice } from './useDraftSlice';
 import { ANIMATION_DURATIONS_MS } from '../../constants/theme';
-import { useLocalizer } from '../../hooks/useLocalizer';
+import { useMarketLocalizer } from '../../hooks/useLocalizer';
+import { describeFieldError } from '../../lib/descriptions/describeFieldError';
 import type { EventListName } from '../../lib/loan/loanEvents';
 import { useErrorScrollTarget } from '../ui/errorScroll';
 import { ErrorText } from '../ui/ErrorText';
@@ -19,15 +21,14 @@ const EVENT_LIST_ICONS: Record<EventListName, IconName> = {
   extraPayments: 'flash-outline',
 };
 
-type Props = EventListProps & { errorMessage: string | undefined };
+type Props = { listName: EventListName };
 
 /** Fees, rate changes or extra payments. A section with an error opens, and stays open. */
-export const EventSection = memo(function EventSection({
-  errorMessage,
-  ...listProps
-}: Props): ReactElement {
-  const { listName, events } = listProps;
-  const { getText } = useLocalizer();
+export function EventSection({ listName }: Props): ReactElement {
+  const localizer = useMarketLocalizer(useDraftSlice((draft) => draft.marketCode));
+  const { getText } = localizer;
+  const count = useDraftSlice((draft) => draft[listName].length);
+  const errorMessage = describeFieldError(useDraftError(listName), localizer);
   const hasError = errorMessage !== undefined;
   const viewRef = useErrorScrollTarget(hasError);
   const [isExpanded, setIsExpanded] = useState(false);
@@ -39,11 +40,7 @@ export const EventSection = memo(function EventSection({
         aria-expanded={isExpanded}
         icon={EVENT_LIST_ICONS[listName]}
         title={getText(`form.${listName}.title`)}
-        subtitle={
-          events.length === 0
-            ? getText(`form.${listName}.none`)
-            : getText(`form.${listName}.count`, { count: events.length })
-        }
+        subtitle={getText(`form.${listName}.count`, { count })}
         accessory={
           <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={16} color="textTertiary" />
         }
@@ -52,9 +49,9 @@ export const EventSection = memo(function EventSection({
       <ErrorText message={errorMessage} className="px-3.5 pb-3" />
       {isExpanded && (
         <Animated.View entering={EXPAND_ANIMATION}>
-          <EventList {...listProps} />
+          <EventList listName={listName} />
         </Animated.View>
       )}
     </View>
   );
-});
+}

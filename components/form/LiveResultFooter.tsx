@@ -1,16 +1,17 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { useSimulationDraft } from './useDraftSlice';
 import { MAX_FONT_SCALES } from '../../constants/theme';
+import { useLocalizer, useMarketLocalizer } from '../../hooks/useLocalizer';
 import { describePaymentFrequency } from '../../lib/descriptions/describePayment';
 import { isBlankText } from '../../lib/form/fieldValidators';
 import type { SimulationDraft } from '../../lib/form/simulationDraft';
+import { validateDraft } from '../../lib/form/validateDraft';
 import type { TextKey } from '../../lib/i18n/catalogue';
 import { joinPhrases } from '../../lib/i18n/joinTexts';
-import type { MarketLocalizer } from '../../lib/i18n/marketLocalizer';
 import { buildPaymentPlan } from '../../lib/loan/buildPaymentPlan';
 import { getUnfinancedFees } from '../../lib/loan/planBreakdown';
-import type { Offer } from '../../lib/simulation/simulation';
 import { Button } from '../ui/Button';
 import { NumericText } from '../ui/NumericText';
 import { Caption } from '../ui/Typography';
@@ -25,14 +26,13 @@ function FooterCaption({ children }: { children: string }): ReactElement {
   return <Caption maxFontSizeMultiplier={MAX_FONT_SCALES.iconLabel}>{children}</Caption>;
 }
 
-function LiveResult({
-  offer,
-  localizer,
-}: {
-  offer: Offer;
-  localizer: MarketLocalizer;
-}): ReactElement {
+function LiveResult(): ReactElement {
+  const draft = useSimulationDraft();
+  const localizer = useMarketLocalizer(draft.marketCode);
   const { getText, formatMoney, formatAprWithUnit, roundingIncrement } = localizer;
+  const offer = validateDraft(draft).value;
+  if (offer === null) return <FooterCaption>{getText(getPromptKey(draft))}</FooterCaption>;
+
   const plan = buildPaymentPlan(offer, roundingIncrement);
   const suffix = joinPhrases(
     describePaymentFrequency(offer, localizer),
@@ -51,24 +51,14 @@ function LiveResult({
   );
 }
 
-type Props = {
-  draft: SimulationDraft;
-  /** Null while the draft is invalid. */
-  offer: Offer | null;
-  localizer: MarketLocalizer;
-  onCalculate: () => void;
-};
+type Props = { onCalculate: () => void };
 
-export function LiveResultFooter({ draft, offer, localizer, onCalculate }: Props): ReactElement {
-  const { getText } = localizer;
+export function LiveResultFooter({ onCalculate }: Props): ReactElement {
+  const { getText } = useLocalizer();
   return (
     <View className="flex-row items-center gap-3">
       <View accessible className="flex-1">
-        {offer ? (
-          <LiveResult offer={offer} localizer={localizer} />
-        ) : (
-          <FooterCaption>{getText(getPromptKey(draft))}</FooterCaption>
-        )}
+        <LiveResult />
       </View>
       <View className="min-w-28">
         <Button label={getText('form.calculate')} onPress={onCalculate} />

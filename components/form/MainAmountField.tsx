@@ -5,7 +5,7 @@ import { useMoneyInput } from './useMoneyInput';
 import { FONT_FAMILIES } from '../../constants/theme';
 import { useCardContentWidth } from '../../hooks/useCardContentWidth';
 import type { FormBinding } from '../../hooks/useEditorForm';
-import type { SimulationDraft } from '../../lib/form/simulationDraft';
+import { useFieldValidation } from '../../hooks/useFieldValidation';
 import { joinDetails } from '../../lib/i18n/joinTexts';
 import { estimateTextWidth } from '../../lib/layout/estimateTextWidth';
 import { clampValue } from '../../lib/loan/arithmetic';
@@ -19,13 +19,16 @@ const MIN_SCALE = 0.45;
 const INPUT_HEIGHT = 56;
 const CURRENCY_SIGN = '$ ';
 
-type Props = { form: FormBinding<SimulationDraft, 'amount'>; action: ReactNode };
+type Props = {
+  form: FormBinding<{ amountText: string }, 'amount'>;
+  label: string;
+  action: ReactNode;
+};
 
 /** The large, centred amount at the top of the form. It shrinks as the number grows. */
-export function MainAmountField({ form, action }: Props): ReactElement {
-  const { draft, localizer, updateDraft, getValidation } = form;
-  const label = localizer.getText(`products.${draft.product}.amountLabel`);
-  const validation = getValidation('amount');
+export function MainAmountField({ form, label, action }: Props): ReactElement {
+  const { draft, localizer, updateDraft, getErrorMessage } = form;
+  const validation = useFieldValidation(getErrorMessage('amount'));
   const viewRef = useErrorScrollTarget(validation.errorMessage !== undefined);
   const { inputProps, livePreview } = useMoneyInput({
     text: draft.amountText,

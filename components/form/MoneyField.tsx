@@ -2,12 +2,16 @@ import type { ReactElement } from 'react';
 
 import { CURRENCY_PREFIX } from './inputPresets';
 import { useMoneyInput, type MoneyInputOptions } from './useMoneyInput';
-import type { FieldValidation } from '../../hooks/useFieldErrors';
 import { TextField } from '../ui/TextField';
 
-type Props = MoneyInputOptions & { label: string; hint?: string; validation: FieldValidation };
+type Props = MoneyInputOptions & { label: string; hint?: string; errorMessage: string | undefined };
 
-export function MoneyField({ label, hint, validation, ...moneyInputOptions }: Props): ReactElement {
+export function MoneyField({
+  label,
+  hint,
+  errorMessage,
+  ...moneyInputOptions
+}: Props): ReactElement {
   const { inputProps, livePreview } = useMoneyInput(moneyInputOptions);
   return (
     <TextField
@@ -16,7 +20,7 @@ export function MoneyField({ label, hint, validation, ...moneyInputOptions }: Pr
       prefix={CURRENCY_PREFIX}
       preview={livePreview}
       hint={hint}
-      validation={validation}
+      errorMessage={errorMessage}
     />
   );
 }

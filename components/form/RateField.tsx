@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { PERCENT_INPUT_PROPS } from './inputPresets';
 import { UsuryAlert } from './UsuryAlert';
 import type { FormBinding } from '../../hooks/useEditorForm';
+import { useFieldValidation } from '../../hooks/useFieldValidation';
 import { describeRate } from '../../lib/descriptions/describeRate';
 import { getValueOrNull } from '../../lib/form/fieldResult';
 import { parsePercent } from '../../lib/form/parsePercent';
@@ -23,9 +24,9 @@ type Props = {
 };
 
 export function RateField({ form, label, marketCode, note, action }: Props): ReactElement {
-  const { draft, localizer, updateDraft, getValidation } = form;
+  const { draft, localizer, updateDraft, getErrorMessage } = form;
   const { getText } = localizer;
-  const validation = getValidation('rate');
+  const validation = useFieldValidation(getErrorMessage('rate'));
   const rateValue = getValueOrNull(parsePercent(draft.rateText));
   const description = describeRate(draft.rateType, rateValue, localizer);
   const rateTypeOptions = RATE_TYPES.map((rateType) => ({

@@ -1,57 +1,53 @@
 import type { ReactElement } from 'react';
 
+import { AdvanceFeeField } from './AdvanceFeeField';
+import { AmountFields } from './AmountFields';
 import { LiveResultFooter } from './LiveResultFooter';
-import { OfferFields } from './OfferFields';
+import { NameAndDateFields } from './NameAndDateFields';
 import { OptionalSections } from './OptionalSections';
+import { RateAndTermFields } from './RateAndTermFields';
+import { useDraftSlice } from './useDraftSlice';
 import { useOpenResult } from './useOpenResult';
-import type { DraftScreenProps } from './withDraft';
+import { useAppContext } from '../../hooks/useAppContext';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
-import { useFieldErrors } from '../../hooks/useFieldErrors';
-import { useMarketLocalizer } from '../../hooks/useLocalizer';
+import { useFormSubmit } from '../../hooks/useFormSubmit';
+import { useLocalizer } from '../../hooks/useLocalizer';
 import { useDraftStore } from '../../hooks/useStores';
 import { validateDraft } from '../../lib/form/validateDraft';
+import type { Offer } from '../../lib/simulation/simulation';
 import { DiscardSheet } from '../ui/DiscardSheet';
 import { FormLayout } from '../ui/FormLayout';
 import { NavigationHeader } from '../ui/NavigationHeader';
 import { Screen } from '../ui/Screen';
 
-export function SimulationFormScreen({ simulationDraft: draft }: DraftScreenProps): ReactElement {
-  const localizer = useMarketLocalizer(draft.marketCode);
+export function SimulationFormScreen(): ReactElement {
+  const { getText } = useLocalizer();
+  const product = useDraftSlice((draft) => draft.product);
+  const draftStore = useAppContext().stores.draft;
   const openResult = useOpenResult();
-  const updateDraft = useDraftStore((state) => state.updateDraft);
   const discardGuard = useDiscardGuard(useDraftStore((state) => state.hasUnsavedInput));
-  const { value: offer, errors } = validateDraft(draft);
-  const { getValidation, failedSubmitCount, reportFailedSubmit } = useFieldErrors(
-    errors,
-    localizer,
-  );
-  const form = { draft, localizer, updateDraft, getValidation };
+  const { failedSubmitCount, submitForm } = useFormSubmit((offer: Offer) => {
+    discardGuard.disableGuard();
+    openResult(offer);
+  });
 
-  function submitForm(): void {
-    if (offer === null) {
-      reportFailedSubmit();
-    } else {
-      discardGuard.disableGuard();
-      openResult(offer);
-    }
+  function submitDraft(): void {
+    const { draft } = draftStore.getState();
+    submitForm(draft && validateDraft(draft).value);
   }
 
   return (
     <Screen>
-      <NavigationHeader title={localizer.getText(`products.${draft.product}.title`)} />
+      <NavigationHeader title={getText(`products.${product}.title`)} />
       <FormLayout
         failedSubmitCount={failedSubmitCount}
-        footer={
-          <LiveResultFooter
-            draft={draft}
-            offer={offer}
-            localizer={localizer}
-            onCalculate={submitForm}
-          />
-        }
+        footer={<LiveResultFooter onCalculate={submitDraft} />}
       >
-        <OfferFields form={form} />
-        <OptionalSections draft={draft} errors={errors} />
+        <AmountFields />
+        {product !== 'SINGLE_CARD' && <RateAndTermFields />}
+        {product === 'CASH_ADVANCE' && <AdvanceFeeField />}
+        <NameAndDateFields />
+        <OptionalSections />
       </FormLayout>
       <DiscardSheet guard={discardGuard} />
     </Screen>

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { FormBinding } from '../../hooks/useEditorForm';
+import { useFieldValidation } from '../../hooks/useFieldValidation';
 import { useFontScale } from '../../hooks/useFontScale';
 import { getValueOrNull } from '../../lib/form/fieldResult';
 import { validateTerm } from '../../lib/form/fieldValidators';
@@ -14,14 +15,17 @@ import { Input, InputUnit } from '../ui/Input';
 const INPUT_PADDING = 38;
 const INPUT_TEXT_WIDTH = 86;
 
-type Props = { form: FormBinding<SimulationDraft, 'term'>; label: string };
+type Props = {
+  form: FormBinding<Pick<SimulationDraft, 'termText' | 'product'>, 'term'>;
+  label: string;
+};
 
 export function TermField({
-  form: { draft, localizer, updateDraft, getValidation },
+  form: { draft, localizer, updateDraft, getErrorMessage },
   label,
 }: Props): ReactElement {
   const { getText, formatDuration, formatTerm } = localizer;
-  const validation = getValidation('term');
+  const validation = useFieldValidation(getErrorMessage('term'));
   const inputWidth = INPUT_PADDING + INPUT_TEXT_WIDTH * useFontScale('control');
   const termMonths = getValueOrNull(validateTerm(draft.termText, draft.product)) ?? undefined;
   const isMortgage = draft.product === 'MORTGAGE';

@@ -20,14 +20,16 @@ export function DeletableRow({ simulation }: Props): ReactElement {
 
   function renderDeleteAction(): ReactElement {
     return (
-      <View aria-hidden={!isSwiped} className="w-[84px] justify-center bg-danger">
-        <BarButton
-          aria-label={getText('history.deleteNamed', { name: simulation.name })}
-          icon="trash-outline"
-          label={getText('history.delete')}
-          color="background"
-          onPress={deleteSimulation}
-        />
+      <View className="w-[84px] justify-center bg-danger">
+        {isSwiped && (
+          <BarButton
+            aria-label={getText('history.deleteNamed', { name: simulation.name })}
+            icon="trash-outline"
+            label={getText('history.delete')}
+            color="background"
+            onPress={deleteSimulation}
+          />
+        )}
       </View>
     );
   }

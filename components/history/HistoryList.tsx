@@ -11,6 +11,7 @@ import { EmptyState } from '../ui/EmptyState';
 
 /** The mounted part of the list, in screen heights. */
 const WINDOW_SIZE = 5;
+const ROWS_PER_SCREEN = 8;
 
 function renderEntry({ item }: ListRenderItemInfo<HistoryEntry>): ReactElement {
   return <HistoryItem {...item} />;
@@ -27,9 +28,13 @@ export const HistoryList = memo(function HistoryList({
 
   return (
     <FlatList
+      // A new query starts at the top, and mounts one screen of rows before the rest.
+      key={query}
       data={searchHistory(index, query)}
       keyExtractor={(entry) => entry.simulation.id}
       renderItem={renderEntry}
+      initialNumToRender={ROWS_PER_SCREEN}
+      maxToRenderPerBatch={ROWS_PER_SCREEN / 2}
       windowSize={WINDOW_SIZE}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"

@@ -61,7 +61,7 @@ export function CapEditor(): ReactElement {
         label={getText('settings.capValue')}
         value={form.draft.capText}
         hint={joinDetails(...equivalents)}
-        validation={form.getValidation('cap')}
+        errorMessage={form.getErrorMessage('cap')}
         onChangeText={(capText) => form.updateDraft({ capText })}
       />
       <DateField

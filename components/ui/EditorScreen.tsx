@@ -12,6 +12,7 @@ import { SheetProvider } from './SheetProvider';
 import { SheetSurface } from './SheetSurface';
 import { BACKDROP_OPACITY } from '../../constants/theme';
 import type { EditorControls } from '../../hooks/useEditorForm';
+import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useScreenRouter } from '../../hooks/useScreenRouter';
 
 // A tall phone keeps the header of the screen underneath in view.
@@ -41,12 +42,8 @@ export function EditorScreen<Value>({
   const insets = useSafeAreaInsets();
   const uncoveredHeight = useWindowDimensions().height < MIN_TALL_WINDOW_HEIGHT ? 0 : HEADER_HEIGHT;
   const { goBack } = useScreenRouter();
+  const { failedSubmitCount, submitForm } = useFormSubmit(onSubmit);
   const swipeDown = Gesture.Fling().direction(Directions.DOWN).runOnJS(true).onStart(goBack);
-
-  function submitForm(): void {
-    if (form.value === null) form.reportFailedSubmit();
-    else onSubmit(form.value);
-  }
 
   return (
     <SheetProvider>
@@ -68,11 +65,11 @@ export function EditorScreen<Value>({
           </View>
         </GestureDetector>
         <FormLayout
-          failedSubmitCount={form.failedSubmitCount}
+          failedSubmitCount={failedSubmitCount}
           footer={
             <>
               {summary}
-              <Button label={submitLabel} onPress={submitForm} />
+              <Button label={submitLabel} onPress={() => submitForm(form.value)} />
             </>
           }
         >

@@ -8,6 +8,7 @@ import { ErrorScrollContext, useErrorScroll } from './errorScroll';
 import { KeyboardControls } from './KeyboardControls';
 import { ScreenBody } from './ScreenBody';
 import { FOOTER_PADDING, ScreenFooter } from './ScreenFooter';
+import { HasFailedSubmitContext } from '../../hooks/useFieldValidation';
 
 /** Keeps the rest of the focused field, and the message under it, above the footer. */
 const CARET_CLEARANCE = 48;
@@ -37,7 +38,9 @@ export function FormLayout({ failedSubmitCount, footer, children }: Props): Reac
           keyboardShouldPersistTaps="handled"
         >
           <View ref={contentRef} collapsable={false} className="gap-5 px-4 pb-6 pt-2">
-            {children}
+            <HasFailedSubmitContext value={failedSubmitCount > 0}>
+              {children}
+            </HasFailedSubmitContext>
           </View>
         </KeyboardAwareScrollView>
       </ScreenBody>

@@ -4,7 +4,7 @@ import { TextInput, View, type TextInputProps } from 'react-native';
 
 import { Typography } from './Typography';
 import { TEXT_STYLES } from '../../constants/theme';
-import type { FieldValidation } from '../../hooks/useFieldErrors';
+import type { FieldValidation } from '../../hooks/useFieldValidation';
 import { usePalette } from '../../hooks/usePalette';
 
 // A lineHeight moves the text of an iOS TextInput off centre.

@@ -4,7 +4,12 @@ import { MAX_AMOUNT, MAX_RATE_AE } from '../loan/limits';
 import { convertCap } from '../loan/rateCap';
 import { MAX_NAME_LENGTH } from '../simulation/simulation';
 
-export function describeFieldError(error: FieldError, localizer: MarketLocalizer): string {
+export function describeFieldError(
+  error: FieldError | undefined,
+  localizer: MarketLocalizer,
+): string | undefined {
+  if (error === undefined) return undefined;
+
   const rateType = 'rateType' in error ? error.rateType : 'AE';
   return localizer.getText(`errors.${error.errorCode}`, {
     ...error,

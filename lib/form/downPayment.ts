@@ -5,8 +5,13 @@ import type { SimulationDraft } from './simulationDraft';
 import { CASH_UNITS, roundToIncrement } from '../loan/money';
 import { getMarketCurrency } from '../market/marketRules';
 
+export type DownPaymentDraft = Pick<
+  SimulationDraft,
+  'amountText' | 'downPaymentText' | 'downPaymentUnit' | 'marketCode'
+>;
+
 /** Returns the typed value in its own unit: minor units or percent. A blank field is 0. */
-function parseDownPayment({ downPaymentText, downPaymentUnit }: SimulationDraft): FieldResult {
+function parseDownPayment({ downPaymentText, downPaymentUnit }: DownPaymentDraft): FieldResult {
   if (downPaymentUnit === 'AMOUNT' || isBlankText(downPaymentText)) {
     return validateOptionalAmount(downPaymentText);
   }
@@ -16,12 +21,12 @@ function parseDownPayment({ downPaymentText, downPaymentUnit }: SimulationDraft)
     : { errorCode: 'DOWN_PAYMENT_TOO_LARGE' };
 }
 
-function getCashUnit(draft: SimulationDraft): number {
+function getCashUnit(draft: DownPaymentDraft): number {
   return CASH_UNITS[getMarketCurrency(draft.marketCode)];
 }
 
 /** Returns the down payment in minor units; 0 while the property value is invalid. */
-export function validateDownPayment(draft: SimulationDraft): FieldResult {
+export function validateDownPayment(draft: DownPaymentDraft): FieldResult {
   const parsed = parseDownPayment(draft);
   if (isFieldError(parsed)) return parsed;
   const propertyValue = getValueOrNull(validateAmount(draft.amountText));
@@ -35,14 +40,14 @@ export function validateDownPayment(draft: SimulationDraft): FieldResult {
 }
 
 /** Returns the amount field less any down payment, or null while either is invalid. */
-export function getLoanAmount(draft: SimulationDraft): number | null {
+export function getLoanAmount(draft: DownPaymentDraft): number | null {
   const price = getValueOrNull(validateAmount(draft.amountText));
   const downPayment = getValueOrNull(validateDownPayment(draft));
   return price === null || downPayment === null ? null : price - downPayment;
 }
 
 /** The inverse of `getLoanAmount`: returns the amount field's value that lends `loanAmount`. */
-export function addDownPayment(draft: SimulationDraft, loanAmount: number): number {
+export function addDownPayment(draft: DownPaymentDraft, loanAmount: number): number {
   const downPayment = getValueOrNull(parseDownPayment(draft)) ?? 0;
   if (draft.downPaymentUnit === 'AMOUNT') return loanAmount + downPayment;
   return roundToIncrement(loanAmount / (1 - downPayment / 100), getCashUnit(draft));

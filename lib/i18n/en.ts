@@ -270,8 +270,7 @@ export const en = {
     showMore: 'Show more',
     fees: {
       title: 'Fees',
-      none: 'None',
-      count: { one: '1 fee', other: '%{count} fees' },
+      count: { zero: 'None', one: '1 fee', other: '%{count} fees' },
       add: 'Add fee',
       edit: 'Edit fee',
       remove: 'Remove fee',
@@ -279,8 +278,7 @@ export const en = {
     },
     rateChanges: {
       title: 'Rate changes',
-      none: 'Fixed rate',
-      count: { one: '1 change', other: '%{count} changes' },
+      count: { zero: 'Fixed rate', one: '1 change', other: '%{count} changes' },
       add: 'Add rate change',
       edit: 'Edit rate change',
       remove: 'Remove rate change',
@@ -288,8 +286,7 @@ export const en = {
     },
     extraPayments: {
       title: 'Extra payments',
-      none: 'None',
-      count: { one: '1 extra payment', other: '%{count} extra payments' },
+      count: { zero: 'None', one: '1 extra payment', other: '%{count} extra payments' },
       add: 'Add extra payment',
       edit: 'Edit extra payment',
       remove: 'Remove extra payment',

@@ -266,8 +266,7 @@ export const es: Catalogue = {
     showMore: 'Ver más',
     fees: {
       title: 'Cobros y seguros',
-      none: 'Ninguno',
-      count: { one: '1 cobro', other: '%{count} cobros' },
+      count: { zero: 'Ninguno', one: '1 cobro', other: '%{count} cobros' },
       add: 'Agregar cobro',
       edit: 'Editar cobro',
       remove: 'Quitar cobro',
@@ -275,8 +274,7 @@ export const es: Catalogue = {
     },
     rateChanges: {
       title: 'Cambios de tasa',
-      none: 'Tasa fija',
-      count: { one: '1 cambio', other: '%{count} cambios' },
+      count: { zero: 'Tasa fija', one: '1 cambio', other: '%{count} cambios' },
       add: 'Agregar cambio de tasa',
       edit: 'Editar cambio de tasa',
       remove: 'Quitar cambio de tasa',
@@ -284,8 +282,7 @@ export const es: Catalogue = {
     },
     extraPayments: {
       title: 'Abonos a capital',
-      none: 'Ninguno',
-      count: { one: '1 abono', other: '%{count} abonos' },
+      count: { zero: 'Ninguno', one: '1 abono', other: '%{count} abonos' },
       add: 'Agregar abono',
       edit: 'Editar abono',
       remove: 'Quitar abono',

@@ -30,7 +30,9 @@ function isLeapYear(year: number): boolean {
 export function listDueDates(startDate: IsoDate, monthCount: number): IsoDate[] {
   const start = parseIsoDate(startDate);
   // Every year has the same twelve due days, except for February in a leap year.
-  const monthDays = DAYS_PER_MONTH.map((dayCount, index) => formatMonthDay(index + 1, Math.min(start.day, dayCount)));
+  const monthDays = DAYS_PER_MONTH.map((dayCount, index) =>
+    formatMonthDay(index + 1, Math.min(start.day, dayCount)),
+  );
   const leapFebruaryDay = formatMonthDay(FEBRUARY, Math.min(start.day, 29));
 
   const dueDates = new Array<IsoDate>(monthCount);
@@ -41,7 +43,8 @@ export function listDueDates(startDate: IsoDate, monthCount: number): IsoDate[] 
       month = 1;
       year += 1;
     }
-    const monthDay = month === FEBRUARY && isLeapYear(year) ? leapFebruaryDay : monthDays[month - 1];
+    const monthDay =
+      month === FEBRUARY && isLeapYear(year) ? leapFebruaryDay : monthDays[month - 1];
     dueDates[index] = `${year}${monthDay}`;
   }
   return dueDates;

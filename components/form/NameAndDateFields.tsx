@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+
+import { DraftField } from './DraftField';
+import { useDraftSlice } from './useDraftSlice';
+import { useLocalizer } from '../../hooks/useLocalizer';
+import { useDraftStore } from '../../hooks/useStores';
+import { Columns } from '../ui/Columns';
+import { DateField } from '../ui/DateField';
+import { TextField } from '../ui/TextField';
+
+export function NameAndDateFields(): ReactElement {
+  const { getText } = useLocalizer();
+  const startDate = useDraftSlice((draft) => draft.startDate);
+  const updateDraft = useDraftStore((state) => state.updateDraft);
+  return (
+    <Columns minWidths={[170, 156]} hasLabels>
+      <DraftField name="name" selectSlice={({ name }) => ({ name })}>
+        {({ draft, getErrorMessage }) => (
+          <TextField
+            label={getText('form.name')}
+            value={draft.name}
+            selectTextOnFocus
+            errorMessage={getErrorMessage('name')}
+            onChangeText={(name) => updateDraft({ name })}
+          />
+        )}
+      </DraftField>
+      <DateField
+        label={getText('form.startDate')}
+        value={startDate}
+        onChange={(date) => updateDraft({ startDate: date })}
+      />
+    </Columns>
+  );
+}
