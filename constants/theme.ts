@@ -1,4 +1,4 @@
-// The one source of colours and type: Tailwind classes, SVG and the PDF all read it.
+// Tokens for Tailwind classes, SVG and the PDF. app.config.js repeats the dark `background`.
 
 const DARK_PALETTE = {
   background: '#070709',
@@ -87,6 +87,8 @@ export const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   barTitle: 1.4,
   iconLabel: 1.3,
 };
+
+export const MAX_LABEL_FONT_SCALE = 1.5;
 
 export const SCREEN_GUTTER = 16;
 export const BACKDROP_OPACITY = 0.6;

@@ -13,7 +13,9 @@ function BrowserCalendar({ value, colorScheme, onChange }: CalendarProps): React
       min={MIN_PICKER_DATE}
       max={MAX_PICKER_DATE}
       defaultValue={value}
-      onChange={({ target }) => target.validity.valid && onChange(target.value)}
+      onChange={({ target }) => {
+        if (target.validity.valid) onChange(target.value);
+      }}
       style={{
         colorScheme,
         color: textPrimary,

@@ -8,18 +8,18 @@ export type DiscardGuard = Readonly<{
   confirmation: Disclosure;
   /** Completes the navigation that the guard interrupted. */
   confirmDiscard: () => void;
-  /** Lets the screen close without a question, once its work has been handed on. */
+  /** Allows navigation away from the screen without confirmation. */
   disableGuard: () => void;
 }>;
 
 /** Asks before the back button or the back swipe closes a screen that has unsaved work. */
-export function useDiscardGuard(hasUnsavedWork: boolean, onDiscard?: () => void): DiscardGuard {
+export function useDiscardGuard(hasUnsavedChanges: boolean, onDiscard?: () => void): DiscardGuard {
   const navigation = useNavigation();
   const confirmation = useDisclosure();
   const pendingActionRef = useRef<NavigationAction | null>(null);
   const isDisabledRef = useRef(false);
 
-  usePreventRemove(hasUnsavedWork, ({ data: { action } }) => {
+  usePreventRemove(hasUnsavedChanges, ({ data: { action } }) => {
     if (isDisabledRef.current) {
       navigation.dispatch(action);
     } else {

@@ -6,7 +6,7 @@ import type { Settings } from '../lib/settings/settings';
 export function useSaveSettings(): (changes: Partial<Settings>) => Promise<void> {
   const { getText } = useLocalizer();
   const saveSettings = useSettingsStore((state) => state.saveSettings);
-  const reportStatus = useToastStore((state) => state.reportStatus);
+  const addStatusToast = useToastStore((state) => state.addStatusToast);
   return (changes) =>
-    saveSettings(changes).catch(() => reportStatus('error', getText('common.saveFailed')));
+    saveSettings(changes).catch(() => addStatusToast('error', getText('common.saveFailed')));
 }

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { COMPARISON_LINE_STYLES } from './lineStyles';
 import { useLocalizer } from '../../hooks/useLocalizer';
 import type { ComparisonColumn } from '../../lib/descriptions/describeComparison';
-import { joinSpokenParts } from '../../lib/i18n/joinTexts';
+import { joinAccessibilityLabel } from '../../lib/i18n/joinTexts';
 import { getBalance, listBalances } from '../../lib/loan/planBreakdown';
 import { hasMixedCurrencies } from '../../lib/simulation/comparison';
 import { LineChart } from '../charts/LineChart';
@@ -15,7 +15,7 @@ import { LabeledValue } from '../ui/LabeledValue';
 import { NumericText } from '../ui/NumericText';
 import { Caption } from '../ui/Typography';
 
-/** On one scale a dollar loan would lie flat beside a peso loan, so mixed currencies are relative. */
+/** Mixed currencies share no scale, so each series is divided by its starting balance. */
 function listOverlaySeries(columns: readonly ComparisonColumn[]): LineSeries[] {
   return columns.map(({ plan }, index) => {
     const balances = listBalances(plan.rows);
@@ -32,8 +32,8 @@ type Props = { columns: readonly ComparisonColumn[] };
 export function BalanceOverlayCard({ columns }: Props): ReactElement {
   const { getText } = useLocalizer();
   const series = useMemo(() => listOverlaySeries(columns), [columns]);
-  const shortestTerm = Math.min(...columns.map(({ plan }) => plan.finalTerm));
-  const [month, setMonth] = useState(Math.floor(shortestTerm / 2));
+  const shortestTermMonths = Math.min(...columns.map(({ plan }) => plan.finalTerm));
+  const [month, setMonth] = useState(Math.floor(shortestTermMonths / 2));
   const title = getText('charts.balanceInMonth', { count: month });
   const balances = columns.map(({ offer: { id, name }, plan, localizer }) => ({
     id,
@@ -45,7 +45,7 @@ export function BalanceOverlayCard({ columns }: Props): ReactElement {
     <Card title={title}>
       <LineChart
         label={getText('charts.balanceChart')}
-        valueText={joinSpokenParts(
+        valueText={joinAccessibilityLabel(
           title,
           ...balances.map(({ name, amount }) => `${name} ${amount}`),
         )}

@@ -1,9 +1,7 @@
-import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
+import { ComparisonHeader } from './ComparisonHeader';
 import { ComparisonTableRow } from './ComparisonTableRow';
-import { COMPARISON_LINE_STYLES } from './lineStyles';
 import { TEXT_STYLES } from '../../constants/theme';
 import { useCardContentWidth } from '../../hooks/useCardContentWidth';
 import { useFontScale } from '../../hooks/useFontScale';
@@ -13,7 +11,6 @@ import {
   type ComparisonColumn,
 } from '../../lib/descriptions/describeComparison';
 import { estimateTextWidth } from '../../lib/layout/estimateTextWidth';
-import { LineSwatch } from '../charts/LineSwatch';
 import { USURY_ICONS } from '../simulation/usuryIcons';
 import { Icon } from '../ui/Icon';
 import { NumericText } from '../ui/NumericText';
@@ -26,34 +23,20 @@ const CELL_RESERVED_WIDTH = 16;
 type Props = { columns: readonly ComparisonColumn[] };
 
 export function ComparisonTable({ columns }: Props): ReactElement {
+  const fontScale = useFontScale('caption');
+  const contentWidth = useCardContentWidth();
   const figureRows = listFigureRows(columns);
   const names = columns.map(({ offer }) => offer.name);
   // When a figure does not fit its column even at the smallest type, each offer gets its own line.
   const textWidths = figureRows.flatMap(({ cells }) =>
     cells.map(({ text }) => estimateTextWidth(text, TEXT_STYLES.iconLabel)),
   );
-  const requiredWidth = Math.max(...textWidths) * useFontScale('caption') + CELL_RESERVED_WIDTH;
-  const isStacked = requiredWidth > useCardContentWidth() / columns.length;
+  const requiredWidth = Math.max(...textWidths) * fontScale + CELL_RESERVED_WIDTH;
+  const isStacked = requiredWidth > contentWidth / columns.length;
 
   return (
     <RowGroup>
-      <View className={clsx('px-2 py-3', isStacked ? 'gap-2' : 'flex-row gap-0.5')}>
-        {columns.map(({ offer }, index) => (
-          <View
-            key={offer.id}
-            className={clsx('gap-1.5 px-1.5', isStacked ? 'flex-row items-center' : 'flex-1')}
-          >
-            <LineSwatch {...COMPARISON_LINE_STYLES[index]} />
-            <Typography
-              role="heading"
-              variant="captionStrong"
-              className={clsx(isStacked && 'flex-1')}
-            >
-              {offer.name}
-            </Typography>
-          </View>
-        ))}
-      </View>
+      <ComparisonHeader columns={columns} isStacked={isStacked} />
       {figureRows.map((row) => (
         <ComparisonTableRow
           key={row.labelKey}

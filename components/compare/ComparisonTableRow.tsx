@@ -6,7 +6,7 @@ import { COMPARISON_LINE_STYLES } from './lineStyles';
 import type { ColorToken } from '../../constants/theme';
 import { useLocalizer } from '../../hooks/useLocalizer';
 import type { ComparisonRow } from '../../lib/descriptions/describeComparison';
-import { joinSpokenParts } from '../../lib/i18n/joinTexts';
+import { joinAccessibilityLabel } from '../../lib/i18n/joinTexts';
 import { LineSwatch } from '../charts/LineSwatch';
 import { Icon } from '../ui/Icon';
 import { Caption } from '../ui/Typography';
@@ -31,7 +31,7 @@ export function ComparisonTableRow({ row, names, isStacked, renderValue }: Props
           <View
             key={index}
             accessible
-            aria-label={joinSpokenParts(
+            aria-label={joinAccessibilityLabel(
               label,
               names[index],
               text,

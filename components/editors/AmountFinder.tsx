@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { FinderAnswer } from './FinderAnswer';
+import { FinderResult } from './FinderResult';
 import { useEditorForm } from '../../hooks/useEditorForm';
 import { useMarketLocalizer } from '../../hooks/useLocalizer';
 import { useDraftStore } from '../../hooks/useStores';
@@ -24,7 +24,7 @@ export function AmountFinder(): ReactElement {
     createDraft: () => ({ ...simulationDraft, paymentText: '' }),
     validateDraft: findAffordableAmount,
   });
-  const { draft, value: answer } = form;
+  const { draft, value: affordableAmount } = form;
   const hasRecurringFees = draft.fees.some(
     (fee) => !isOneTimeKind(fee.kind) && fee.fromMonth === 1,
   );
@@ -41,10 +41,10 @@ export function AmountFinder(): ReactElement {
       title={getText('finders.amountTitle')}
       submitLabel={getText('finders.useAmount')}
       summary={
-        answer && (
-          <FinderAnswer
+        affordableAmount && (
+          <FinderResult
             label={getText('finders.foundAmount')}
-            value={formatExactMoney(answer.loanAmount)}
+            value={formatExactMoney(affordableAmount.loanAmount)}
           />
         )
       }
@@ -63,13 +63,13 @@ export function AmountFinder(): ReactElement {
       />
       <RateField form={form} label={getText('form.rate')} marketCode={draft.marketCode} />
       <TermField form={form} label={getText('form.term')} />
-      {answer && answer.price > answer.loanAmount && (
+      {affordableAmount && affordableAmount.price > affordableAmount.loanAmount && (
         <Banner
           icon="home-outline"
           notice={{
             tone: 'neutral',
             title: getText('finders.foundPropertyValue', {
-              amount: formatExactMoney(answer.price),
+              amount: formatExactMoney(affordableAmount.price),
             }),
           }}
         />

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { FromMonthField } from './FromMonthField';
 import type { FormBinding } from '../../hooks/useEditorForm';
 import { Columns } from '../ui/Columns';
 import { TextField } from '../ui/TextField';
@@ -11,21 +12,15 @@ type Props = {
 };
 
 /** The month of an event, or its first and last months when it recurs. */
-export function MonthFields({
-  form: { draft, localizer, updateDraft, getErrorMessage },
-  isRecurring,
-  lastMonth,
-}: Props): ReactElement {
+export function MonthFields({ form, isRecurring, lastMonth }: Props): ReactElement {
+  const { draft, localizer, updateDraft, getErrorMessage } = form;
   const { getText } = localizer;
   return (
-    <Columns minWidths={[130, 130]} hasLabels>
-      <TextField
+    <Columns minWidths={[130, 130]} hasFieldSpacing>
+      <FromMonthField
+        form={form}
         label={getText(isRecurring ? 'editors.fromMonth' : 'editors.month')}
-        value={draft.fromMonthText}
-        placeholder={getText('editors.monthRange', { maximum: lastMonth })}
-        inputMode="numeric"
-        errorMessage={getErrorMessage('fromMonth')}
-        onChangeText={(fromMonthText) => updateDraft({ fromMonthText })}
+        lastMonth={lastMonth}
       />
       {isRecurring && (
         <TextField

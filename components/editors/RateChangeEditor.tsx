@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { EventEditorScreen } from './EventEditorScreen';
+import { FromMonthField } from './FromMonthField';
 import { useEditedEvent } from './useEditedEvent';
 import { useEditorForm } from '../../hooks/useEditorForm';
 import { useMarketLocalizer } from '../../hooks/useLocalizer';
@@ -12,7 +13,6 @@ import {
 import { getLastEventMonth } from '../../lib/form/simulationDraft';
 import { RateField } from '../form/RateField';
 import { useSimulationDraft } from '../form/useDraftSlice';
-import { TextField } from '../ui/TextField';
 
 export function RateChangeEditor(): ReactElement {
   const simulationDraft = useSimulationDraft();
@@ -32,14 +32,7 @@ export function RateChangeEditor(): ReactElement {
 
   return (
     <EventEditorScreen form={form} listName="rateChanges" events={rateChanges}>
-      <TextField
-        label={getText('editors.fromMonth')}
-        value={form.draft.fromMonthText}
-        placeholder={getText('editors.monthRange', { maximum: lastMonth })}
-        inputMode="numeric"
-        errorMessage={form.getErrorMessage('fromMonth')}
-        onChangeText={(fromMonthText) => form.updateDraft({ fromMonthText })}
-      />
+      <FromMonthField form={form} label={getText('editors.fromMonth')} lastMonth={lastMonth} />
       <RateField form={form} label={getText('editors.newRate')} marketCode={marketCode} />
     </EventEditorScreen>
   );

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 
-import { FinderAnswer } from './FinderAnswer';
+import { FinderResult } from './FinderResult';
 import { QuoteFields } from './QuoteFields';
 import { useEditorForm } from '../../hooks/useEditorForm';
 import { useMarketLocalizer } from '../../hooks/useLocalizer';
 import { useMarketRule } from '../../hooks/useMarketRule';
 import { useDraftStore } from '../../hooks/useStores';
-import { applyFoundRate, findRate } from '../../lib/form/finders';
+import { buildQuoteDraftChanges, findRate } from '../../lib/form/finders';
 import { MAX_RATE_AE } from '../../lib/loan/limits';
 import { convertCap, isRateAboveCap } from '../../lib/loan/rateCap';
 import type { Rate } from '../../lib/loan/types';
@@ -29,10 +29,11 @@ export function RateFinder(): ReactElement {
   });
   const rate = form.value;
   const isAboveLimit = rate !== null && isRateAboveCap(rate, MAX_RATE_AE);
-  const limit = formatRate(convertCap(MAX_RATE_AE, rateType));
+  const maxRateText = formatRate(convertCap(MAX_RATE_AE, rateType));
 
   function submitRate(foundRate: Rate): void {
-    if (!isAboveLimit) updateSimulationDraft(applyFoundRate(form.draft, foundRate, localizer));
+    if (!isAboveLimit)
+      updateSimulationDraft(buildQuoteDraftChanges(form.draft, foundRate, localizer));
     form.closeEditor();
   }
 
@@ -43,7 +44,7 @@ export function RateFinder(): ReactElement {
       submitLabel={getText(isAboveLimit ? 'common.done' : 'finders.useRate')}
       summary={
         rate && (
-          <FinderAnswer
+          <FinderResult
             label={getText('finders.foundRate')}
             value={formatRoundedRate(rate)}
             color={isRateAboveCap(rate, usuryCapAE) ? 'danger' : 'textPrimary'}
@@ -55,7 +56,12 @@ export function RateFinder(): ReactElement {
       <QuoteFields form={form} />
       {rate && <UsuryAlert rate={rate} marketCode={marketCode} />}
       {isAboveLimit && (
-        <Banner notice={{ tone: 'neutral', title: getText('finders.rateAboveLimit', { limit }) }} />
+        <Banner
+          notice={{
+            tone: 'neutral',
+            title: getText('finders.rateAboveLimit', { limit: maxRateText }),
+          }}
+        />
       )}
     </EditorScreen>
   );

@@ -30,8 +30,8 @@ const UnitControl = memo(function UnitControl({
 }: UnitControlProps): ReactElement {
   const { getText } = useLocalizer();
   const unitOptions: Option<DownPaymentUnit>[] = [
-    { value: 'AMOUNT', label: '$', spokenLabel: getText('form.downPaymentUnits.AMOUNT') },
-    { value: 'PERCENT', label: '%', spokenLabel: getText('form.downPaymentUnits.PERCENT') },
+    { value: 'AMOUNT', label: '$', accessibilityLabel: getText('form.downPaymentUnits.AMOUNT') },
+    { value: 'PERCENT', label: '%', accessibilityLabel: getText('form.downPaymentUnits.PERCENT') },
   ];
   return (
     <SegmentedControl

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { useDraftError, useDraftSlice } from './useDraftSlice';
+import { useDraftError, useDraftLocalizer, useDraftSlice } from './useDraftSlice';
 import type { FormBinding } from '../../hooks/useEditorForm';
-import { useMarketLocalizer } from '../../hooks/useLocalizer';
 import { useDraftStore } from '../../hooks/useStores';
 import { describeFieldError } from '../../lib/descriptions/describeFieldError';
 import type { SimulationDraft } from '../../lib/form/simulationDraft';
@@ -21,7 +20,7 @@ export function DraftField<Slice extends Partial<SimulationDraft>, Name extends 
   children: renderField,
 }: Props<Slice, Name>): ReactElement {
   const slice = useDraftSlice(selectSlice);
-  const localizer = useMarketLocalizer(useDraftSlice((draft) => draft.marketCode));
+  const localizer = useDraftLocalizer();
   const error = useDraftError(name);
   const updateDraft = useDraftStore((state) => state.updateDraft);
   return renderField({

@@ -3,9 +3,8 @@ import { View } from 'react-native';
 import Animated, { FadeInUp } from 'react-native-reanimated';
 
 import { EventList } from './EventList';
-import { useDraftError, useDraftSlice } from './useDraftSlice';
+import { useDraftError, useDraftLocalizer, useDraftSlice } from './useDraftSlice';
 import { ANIMATION_DURATIONS_MS } from '../../constants/theme';
-import { useMarketLocalizer } from '../../hooks/useLocalizer';
 import { describeFieldError } from '../../lib/descriptions/describeFieldError';
 import type { EventListName } from '../../lib/loan/loanEvents';
 import { useErrorScrollTarget } from '../ui/errorScroll';
@@ -25,9 +24,9 @@ type Props = { listName: EventListName };
 
 /** Fees, rate changes or extra payments. A section with an error opens, and stays open. */
 export function EventSection({ listName }: Props): ReactElement {
-  const localizer = useMarketLocalizer(useDraftSlice((draft) => draft.marketCode));
+  const localizer = useDraftLocalizer();
   const { getText } = localizer;
-  const count = useDraftSlice((draft) => draft[listName].length);
+  const eventCount = useDraftSlice((draft) => draft[listName].length);
   const errorMessage = describeFieldError(useDraftError(listName), localizer);
   const hasError = errorMessage !== undefined;
   const viewRef = useErrorScrollTarget(hasError);
@@ -40,7 +39,7 @@ export function EventSection({ listName }: Props): ReactElement {
         aria-expanded={isExpanded}
         icon={EVENT_LIST_ICONS[listName]}
         title={getText(`form.${listName}.title`)}
-        subtitle={getText(`form.${listName}.count`, { count })}
+        subtitle={getText(`form.${listName}.count`, { count: eventCount })}
         accessory={
           <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={16} color="textTertiary" />
         }

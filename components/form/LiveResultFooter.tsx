@@ -11,7 +11,7 @@ import { validateDraft } from '../../lib/form/validateDraft';
 import type { TextKey } from '../../lib/i18n/catalogue';
 import { joinPhrases } from '../../lib/i18n/joinTexts';
 import { buildPaymentPlan } from '../../lib/loan/buildPaymentPlan';
-import { getUnfinancedFees } from '../../lib/loan/planBreakdown';
+import { getUnfinancedFeeTotal } from '../../lib/loan/planBreakdown';
 import { Button } from '../ui/Button';
 import { NumericText } from '../ui/NumericText';
 import { Caption } from '../ui/Typography';
@@ -36,7 +36,7 @@ function LiveResult(): ReactElement {
   const plan = buildPaymentPlan(offer, roundingIncrement);
   const suffix = joinPhrases(
     describePaymentFrequency(offer, localizer),
-    getUnfinancedFees(plan) > 0 && getText('form.footerFees'),
+    getUnfinancedFeeTotal(plan) > 0 && getText('form.footerFees'),
   );
   return (
     <>

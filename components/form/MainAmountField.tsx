@@ -11,7 +11,7 @@ import { estimateTextWidth } from '../../lib/layout/estimateTextWidth';
 import { clampValue } from '../../lib/loan/arithmetic';
 import { useErrorScrollTarget } from '../ui/errorScroll';
 import { ErrorText } from '../ui/ErrorText';
-import { BareInput } from '../ui/Input';
+import { BaseInput } from '../ui/Input';
 import { Overline, Typography } from '../ui/Typography';
 
 const FULL_SIZE_FONT = { fontSize: 44, letterSpacing: -0.8 };
@@ -61,7 +61,7 @@ export function MainAmountField({ form, label, action }: Props): ReactElement {
           {CURRENCY_SIGN}
         </Typography>
         <View className="self-stretch">
-          <BareInput
+          <BaseInput
             {...inputProps}
             label={label}
             validation={validation}

@@ -13,7 +13,7 @@ export function NameAndDateFields(): ReactElement {
   const startDate = useDraftSlice((draft) => draft.startDate);
   const updateDraft = useDraftStore((state) => state.updateDraft);
   return (
-    <Columns minWidths={[170, 156]} hasLabels>
+    <Columns minWidths={[170, 156]} hasFieldSpacing>
       <DraftField name="name" selectSlice={({ name }) => ({ name })}>
         {({ draft, getErrorMessage }) => (
           <TextField

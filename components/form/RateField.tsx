@@ -32,7 +32,7 @@ export function RateField({ form, label, marketCode, note, action }: Props): Rea
   const rateTypeOptions = RATE_TYPES.map((rateType) => ({
     value: rateType,
     label: getText(`rateTypes.${rateType}.abbreviation`),
-    spokenLabel: getText(`rateTypes.${rateType}.name`),
+    accessibilityLabel: getText(`rateTypes.${rateType}.name`),
   }));
 
   return (

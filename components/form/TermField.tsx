@@ -32,7 +32,7 @@ export function TermField({
   const options = PRODUCT_RULES[draft.product].commonTermMonths.map((months) => ({
     value: months,
     label: isMortgage ? formatDuration(months) : String(months),
-    spokenLabel: formatTerm(months),
+    accessibilityLabel: formatTerm(months),
   }));
 
   return (

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { useLocalizer } from '../../hooks/useLocalizer';
 import { useMarketRule } from '../../hooks/useMarketRule';
-import { createUsuryNotice } from '../../lib/descriptions/notices';
+import { createUsuryNotice } from '../../lib/descriptions/capNotices';
 import { isRateAboveCap } from '../../lib/loan/rateCap';
 import type { Rate } from '../../lib/loan/types';
 import type { MarketCode } from '../../lib/market/markets';

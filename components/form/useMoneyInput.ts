@@ -18,7 +18,7 @@ type MoneyInput = {
 };
 
 /**
- * Shows an amount with its groups at rest, and as plain digits from the moment it has focus.
+ * Displays `text` with group separators when blurred, and without them on focus.
  * Typed text is never rewritten: on a phone that flickers and moves the caret.
  */
 export function useMoneyInput({ text, localizer, onChangeText }: MoneyInputOptions): MoneyInput {

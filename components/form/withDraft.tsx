@@ -3,7 +3,7 @@ import type { ComponentType, ReactElement } from 'react';
 
 import { useDraftStore } from '../../hooks/useStores';
 
-/** Guards a screen that needs the open draft. A deep link has none, and starts at the picker. */
+/** Redirects a deep link to the product picker when no draft has been opened. */
 export function withDraft(DraftScreen: ComponentType): ComponentType {
   return function DraftRoute(): ReactElement {
     const hasDraft = useDraftStore((state) => state.draft !== null);

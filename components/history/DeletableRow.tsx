@@ -45,10 +45,12 @@ export function DeletableRow({ simulation }: Props): ReactElement {
         <SimulationRow
           simulation={simulation}
           accessibilityActions={[{ name: 'delete', label: getText('history.delete') }]}
-          onAccessibilityAction={({ nativeEvent }) =>
-            nativeEvent.actionName === 'delete' && deleteSimulation()
-          }
-          onPress={() => !isSwiped && openSimulation(simulation.id)}
+          onAccessibilityAction={({ nativeEvent }) => {
+            if (nativeEvent.actionName === 'delete') void deleteSimulation();
+          }}
+          onPress={() => {
+            if (!isSwiped) openSimulation(simulation.id);
+          }}
         />
       </View>
     </Swipeable>

@@ -24,13 +24,13 @@ export const HistoryList = memo(function HistoryList({
   const { getText } = useLocalizer();
   const today = useToday();
   const simulations = useSimulationStore((state) => state.simulations);
-  const index = useMemo(() => indexSimulations(simulations, today), [simulations, today]);
+  const searchIndex = useMemo(() => indexSimulations(simulations, today), [simulations, today]);
 
   return (
     <FlatList
       // A new query starts at the top, and mounts one screen of rows before the rest.
       key={query}
-      data={searchHistory(index, query)}
+      data={searchHistory(searchIndex, query)}
       keyExtractor={(entry) => entry.simulation.id}
       renderItem={renderEntry}
       initialNumToRender={ROWS_PER_SCREEN}

@@ -8,7 +8,7 @@ import { LargeTitle } from '../ui/LargeTitle';
 
 export function HistoryTitle(): ReactElement {
   const { getText } = useLocalizer();
-  const count = useSimulationStore((state) => state.simulations.length);
+  const simulationCount = useSimulationStore((state) => state.simulations.length);
   const { isSelecting, startSelection, cancelSelection } = useComparisonStore((state) => state);
   const title = getText('tabs.history');
 
@@ -24,9 +24,9 @@ export function HistoryTitle(): ReactElement {
   return (
     <LargeTitle
       title={title}
-      subtitle={getText('history.count', { count })}
+      subtitle={getText('history.count', { count: simulationCount })}
       action={
-        count >= MIN_COMPARISON_SIZE && (
+        simulationCount >= MIN_COMPARISON_SIZE && (
           <Chip
             label={getText('compare.title')}
             icon="git-compare-outline"

@@ -12,15 +12,19 @@ import { Button } from '../ui/Button';
 export function SelectionFooter(): ReactElement {
   const { getText } = useLocalizer();
   const { pushRoute } = useScreenRouter();
-  const count = useComparisonStore((state) => state.selectedIds.length);
+  const selectedCount = useComparisonStore((state) => state.selectedIds.length);
   const cancelSelection = useComparisonStore((state) => state.cancelSelection);
-  const canCompare = count >= MIN_COMPARISON_SIZE;
+  const canCompare = selectedCount >= MIN_COMPARISON_SIZE;
   useBackButton(useIsFocused(), cancelSelection);
 
   return (
     <View className="border-t border-border px-4 py-3">
       <Button
-        label={canCompare ? getText('history.compareCount', { count }) : getText('compare.title')}
+        label={
+          canCompare
+            ? getText('history.compareCount', { count: selectedCount })
+            : getText('compare.title')
+        }
         variant={canCompare ? 'primary' : 'unavailable'}
         onPress={() => pushRoute('/compare')}
       />

@@ -11,7 +11,7 @@ export function useDeleteSimulation(simulation: Simulation): () => Promise<void>
   const restoreSimulation = useSimulationStore((state) => state.restoreSimulation);
   const deselectId = useComparisonStore((state) => state.deselectId);
   const addToast = useToastStore((state) => state.addToast);
-  const reportStatus = useToastStore((state) => state.reportStatus);
+  const addStatusToast = useToastStore((state) => state.addStatusToast);
 
   async function undoDeletion(): Promise<void> {
     try {
@@ -33,7 +33,7 @@ export function useDeleteSimulation(simulation: Simulation): () => Promise<void>
     try {
       await removeSimulation(simulation.id);
     } catch {
-      return reportStatus('error', getText('history.deleteFailed'));
+      return addStatusToast('error', getText('history.deleteFailed'));
     }
     deselectId(simulation.id);
     addToast({

@@ -9,8 +9,8 @@ import {
 } from '../../lib/descriptions/describePayment';
 import { buildPaymentPlan } from '../../lib/loan/buildPaymentPlan';
 import { listBalances } from '../../lib/loan/planBreakdown';
+import { findRateAboveCap } from '../../lib/loan/rateCap';
 import type { Simulation } from '../../lib/simulation/simulation';
-import { findRateAboveCap } from '../../lib/simulation/usuryStatus';
 import { TrendLine } from '../charts/TrendLine';
 import { useOpenSimulation } from '../simulation/useOpenSimulation';
 import { Card } from '../ui/Card';

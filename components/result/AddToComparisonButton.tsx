@@ -21,7 +21,7 @@ export function AddToComparisonButton({ offerId, isSaved, saveOffer }: Props): R
   const replaceSheet = useDisclosure();
   const selectId = useComparisonStore((state) => state.selectId);
   const deselectId = useComparisonStore((state) => state.deselectId);
-  const reportStatus = useToastStore((state) => state.reportStatus);
+  const addStatusToast = useToastStore((state) => state.addStatusToast);
   const otherSimulations = useSelectedSimulations().filter(({ id }) => id !== offerId);
 
   // Runs after the save; `isSaved` is the value from before it.
@@ -31,9 +31,9 @@ export function AddToComparisonButton({ offerId, isSaved, saveOffer }: Props): R
     selectId(offerId);
     if (otherSimulations.length === 0) {
       const confirmation = getText(isSaved ? 'result.added' : 'result.savedAndAdded');
-      return reportStatus('success', joinPhrases(confirmation, getText('result.addAnother')));
+      return addStatusToast('success', joinPhrases(confirmation, getText('result.addAnother')));
     }
-    if (!isSaved) reportStatus('success', getText('result.savedAndAdded'));
+    if (!isSaved) addStatusToast('success', getText('result.savedAndAdded'));
     pushRoute('/compare');
   }
 

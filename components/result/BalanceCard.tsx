@@ -2,7 +2,7 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { AnalysisProps } from './types';
-import { joinDetails, joinSpokenParts } from '../../lib/i18n/joinTexts';
+import { joinDetails, joinAccessibilityLabel } from '../../lib/i18n/joinTexts';
 import { listBalances } from '../../lib/loan/planBreakdown';
 import type { OfferAnalysis } from '../../lib/simulation/analyzeOffer';
 import { LineChart } from '../charts/LineChart';
@@ -59,7 +59,7 @@ export function BalanceCard({ analysis, localizer }: AnalysisProps): ReactElemen
       </View>
       <LineChart
         label={getText('charts.balanceChart')}
-        valueText={joinSpokenParts(title, balance, withoutExtrasText)}
+        valueText={joinAccessibilityLabel(title, balance, withoutExtrasText)}
         series={series}
         selectedIndex={month}
         formatAxisLabel={formatMonthAt}

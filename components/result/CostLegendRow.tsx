@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { CostSegment } from '../../lib/descriptions/listCostSegments';
-import { joinSpokenParts } from '../../lib/i18n/joinTexts';
+import { joinAccessibilityLabel } from '../../lib/i18n/joinTexts';
 import { LabeledValue } from '../ui/LabeledValue';
 import { NumericText } from '../ui/NumericText';
 import { Swatch } from '../ui/Swatch';
@@ -19,7 +19,7 @@ export function CostLegendRow({
 }: Props): ReactElement {
   return (
     <Touchable
-      aria-label={joinSpokenParts(label, amountText, shareText)}
+      aria-label={joinAccessibilityLabel(label, amountText, shareText)}
       aria-selected={isSelected}
       className={clsx(
         'flex-row items-center gap-2 rounded-xl px-2 py-1',

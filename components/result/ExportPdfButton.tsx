@@ -16,7 +16,7 @@ export function ExportPdfButton({ analysis, localizer }: AnalysisProps): ReactEl
   const { isRunning, runTask } = useExclusiveTask();
   const marketRule = useMarketRule(analysis.offer.marketCode);
   const today = useToday();
-  const reportStatus = useToastStore((state) => state.reportStatus);
+  const addStatusToast = useToastStore((state) => state.addStatusToast);
 
   async function exportPdf(): Promise<void> {
     try {
@@ -24,7 +24,7 @@ export function ExportPdfButton({ analysis, localizer }: AnalysisProps): ReactEl
       const uri = await pdfPrinter.printToFile(html, createPdfFileName(analysis.offer.name));
       await fileSharer.sharePdf(uri, getText('pdf.title'));
     } catch {
-      reportStatus('error', getText('result.exportFailed'));
+      addStatusToast('error', getText('result.exportFailed'));
     }
   }
 

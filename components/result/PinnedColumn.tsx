@@ -1,28 +1,24 @@
-import type { ComponentProps, ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { MARKER_ICONS } from './markerIcons';
 import { TableCell, useTableRowHeight } from './TableCell';
 import { MAX_FONT_SCALES } from '../../constants/theme';
 import { useFontScale } from '../../hooks/useFontScale';
 import { useLocalizer } from '../../hooks/useLocalizer';
-import type { RowMarker, ScheduleLine, YearTable } from '../../lib/descriptions/describeSchedule';
+import type { ScheduleLine, YearTable } from '../../lib/descriptions/describeSchedule';
 import type { GetText } from '../../lib/i18n/catalogue';
-import { joinSpokenParts } from '../../lib/i18n/joinTexts';
+import { joinAccessibilityLabel } from '../../lib/i18n/joinTexts';
 import { MONEY_COLUMNS } from '../../lib/loan/planBreakdown';
 import { Icon } from '../ui/Icon';
 import { Caption, Typography } from '../ui/Typography';
-
-export const MARKER_ICONS: Record<RowMarker, ComponentProps<typeof Icon>> = {
-  rateChange: { name: 'swap-vertical', color: 'warning', size: 12 },
-  extra: { name: 'flash', color: 'positive', size: 12 },
-};
 
 const DIGIT_WIDTH = 9;
 /** At a larger text size this column would leave no room for the amounts. */
 const TEXT_PROPS = { maxFontSizeMultiplier: MAX_FONT_SCALES.iconLabel };
 
 function describeCells(cells: readonly string[], getText: GetText): string {
-  return joinSpokenParts(
+  return joinAccessibilityLabel(
     ...MONEY_COLUMNS.map(
       (column, index) => cells[index] && `${getText(`table.${column}`)} ${cells[index]}`,
     ),
@@ -30,7 +26,7 @@ function describeCells(cells: readonly string[], getText: GetText): string {
 }
 
 function describeLine({ period, date, markers, cells }: ScheduleLine, getText: GetText): string {
-  return joinSpokenParts(
+  return joinAccessibilityLabel(
     getText('charts.monthLabel', { month: period }),
     date,
     markers.includes('rateChange') && getText('table.rateChange'),
@@ -74,7 +70,7 @@ export function PinnedColumn({ table: { lines, totalLabel, totalCells } }: Props
       ))}
       <TableCell
         accessible
-        aria-label={joinSpokenParts(totalLabel, describeCells(totalCells, getText))}
+        aria-label={joinAccessibilityLabel(totalLabel, describeCells(totalCells, getText))}
         rowKind="total"
         height={height}
         className="pl-3"

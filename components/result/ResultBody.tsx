@@ -28,7 +28,7 @@ export const ResultBody = memo(function ResultBody(props: AnalysisProps): ReactE
   const overviewHeightRef = useRef(0);
   const isMotionReduced = useReducedMotion();
   const reviseOffer = useDraftStore((state) => state.reviseOffer);
-  const reportStatus = useToastStore((state) => state.reportStatus);
+  const addStatusToast = useToastStore((state) => state.addStatusToast);
 
   function scrollToOffset(y: number): void {
     scrollViewRef.current?.scrollTo({ y, animated: !isMotionReduced });
@@ -41,7 +41,7 @@ export const ResultBody = memo(function ResultBody(props: AnalysisProps): ReactE
 
   function applyOffer(offer: Offer): void {
     reviseOffer(offer);
-    reportStatus('success', getText('whatIf.applied'));
+    addStatusToast('success', getText('whatIf.applied'));
     scrollToOffset(0);
   }
 

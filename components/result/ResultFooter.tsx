@@ -28,7 +28,7 @@ export function ResultFooter({
   onEdit,
 }: Props): ReactElement {
   const { getText } = localizer;
-  const reportStatus = useToastStore((state) => state.reportStatus);
+  const addStatusToast = useToastStore((state) => state.addStatusToast);
   const isSaved = saveStatus === 'SAVED';
   return (
     <ScreenFooter>
@@ -45,7 +45,7 @@ export function ResultFooter({
         <Button
           label={getText(SAVE_LABEL_KEYS[saveStatus])}
           variant={isSaved ? 'completed' : 'primary'}
-          onPress={() => saveOffer(() => reportStatus('success', getText('result.savedToast')))}
+          onPress={() => saveOffer(() => addStatusToast('success', getText('result.savedToast')))}
         />
       </Columns>
     </ScreenFooter>

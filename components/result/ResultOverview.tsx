@@ -4,18 +4,19 @@ import { View } from 'react-native';
 import { TotalsCard } from './TotalsCard';
 import type { AnalysisProps } from './types';
 import { useMarketRule } from '../../hooks/useMarketRule';
+import { listCapNotices } from '../../lib/descriptions/capNotices';
 import {
   createIgnoredEventsNotice,
   createSavingsNotice,
-  listCapNotices,
-} from '../../lib/descriptions/notices';
+} from '../../lib/descriptions/extraPaymentNotices';
 import { OutdatedCapBanner } from '../settings/OutdatedCapBanner';
 import { Banner } from '../ui/Banner';
 
 /** The totals, with the notices about the cap above them and those about extra payments below. */
 export function ResultOverview({ analysis, localizer }: AnalysisProps): ReactElement {
   const { marketCode } = analysis.offer;
-  const capNotices = listCapNotices(analysis, useMarketRule(marketCode), localizer);
+  const rule = useMarketRule(marketCode);
+  const capNotices = listCapNotices(analysis, rule, localizer);
   const savingsNotice = createSavingsNotice(analysis, localizer);
   const ignoredEventsNotice = createIgnoredEventsNotice(analysis, localizer);
   return (

@@ -1,8 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { MARKER_ICONS } from './markerIcons';
 import { MoneyColumns } from './MoneyColumns';
-import { MARKER_ICONS, PinnedColumn } from './PinnedColumn';
+import { PinnedColumn } from './PinnedColumn';
 import type { AnalysisProps } from './types';
 import { describeLoanYear, listUsedMarkers } from '../../lib/descriptions/describeSchedule';
 import { joinDetails } from '../../lib/i18n/joinTexts';

@@ -7,7 +7,7 @@ import { describeApr } from '../../lib/descriptions/describeApr';
 import { describeHeadline } from '../../lib/descriptions/describePayment';
 import { COST_COLORS } from '../../lib/descriptions/listCostSegments';
 import { listUpfrontFigures } from '../../lib/descriptions/listUpfrontFigures';
-import { joinSpokenParts } from '../../lib/i18n/joinTexts';
+import { joinAccessibilityLabel } from '../../lib/i18n/joinTexts';
 import { ProportionBar } from '../charts/ProportionBar';
 import { Card } from '../ui/Card';
 import { NumericText } from '../ui/NumericText';
@@ -24,7 +24,7 @@ export function TotalsCard({ analysis, localizer }: AnalysisProps): ReactElement
     <Card>
       <View
         accessible
-        aria-label={joinSpokenParts(headline.label, headline.amount, ...headline.notes)}
+        aria-label={joinAccessibilityLabel(headline.label, headline.amount, ...headline.notes)}
       >
         <Caption>{headline.label}</Caption>
         <NumericText variant="hero">{headline.amount}</NumericText>

@@ -2,7 +2,7 @@ import { useMemo, useState, type ReactElement } from 'react';
 
 import type { AnalysisProps } from './types';
 import { COST_COLORS } from '../../lib/descriptions/listCostSegments';
-import { joinSpokenParts } from '../../lib/i18n/joinTexts';
+import { joinAccessibilityLabel } from '../../lib/i18n/joinTexts';
 import { sumBy } from '../../lib/loan/arithmetic';
 import { COST_CATEGORIES, listYearlyCosts } from '../../lib/loan/planBreakdown';
 import { StackedBarChart } from '../charts/StackedBarChart';
@@ -34,7 +34,9 @@ export function YearlyCostCard({ analysis: { plan }, localizer }: AnalysisProps)
     <Card title={getText('charts.yearlyTitle')}>
       <StackedBarChart
         label={getText('charts.yearlyChart')}
-        valueText={joinSpokenParts(...statistics.map(({ label, value }) => `${label} ${value}`))}
+        valueText={joinAccessibilityLabel(
+          ...statistics.map(({ label, value }) => `${label} ${value}`),
+        )}
         stacks={stacks}
         layerColors={LAYER_COLORS}
         selectedIndex={yearIndex}

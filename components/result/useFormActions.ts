@@ -25,7 +25,7 @@ export function useFormActions(offer: Offer, discardGuard: DiscardGuard): FormAc
   const simulations = useSimulationStore((state) => state.simulations);
   const openDraft = useDraftStore((state) => state.openDraft);
   const startComparisonWith = useComparisonStore((state) => state.startComparisonWith);
-  const reportStatus = useToastStore((state) => state.reportStatus);
+  const addStatusToast = useToastStore((state) => state.addStatusToast);
 
   function openForm(formOffer: Offer): void {
     discardGuard.disableGuard();
@@ -42,7 +42,7 @@ export function useFormActions(offer: Offer, discardGuard: DiscardGuard): FormAc
         id: createId(),
         name: createUniqueName(offer.name, [offer, ...simulations]),
       });
-      reportStatus('success', localizer.getText('result.duplicated'));
+      addStatusToast('success', localizer.getText('result.duplicated'));
     },
   };
 }

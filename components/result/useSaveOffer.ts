@@ -14,16 +14,16 @@ export function useSaveOffer(offer: Offer, saveStatus: SaveStatus): SaveOffer {
   const { getText } = useLocalizer();
   const { runTask } = useExclusiveTask();
   const { usuryCapAE } = useMarketRule(offer.marketCode);
-  const writeOffer = useSimulationStore((state) => state.saveOffer);
+  const writeOffer = useSimulationStore((state) => state.writeOffer);
   const markOfferSaved = useDraftStore((state) => state.markOfferSaved);
-  const reportStatus = useToastStore((state) => state.reportStatus);
+  const addStatusToast = useToastStore((state) => state.addStatusToast);
 
   async function saveOffer(onSaved: () => void): Promise<void> {
     if (saveStatus === 'SAVED') return onSaved();
     try {
       await writeOffer(offer, usuryCapAE);
     } catch {
-      return reportStatus('error', getText('common.saveFailed'));
+      return addStatusToast('error', getText('common.saveFailed'));
     }
     markOfferSaved(offer);
     void notificationAsync(NotificationFeedbackType.Success);

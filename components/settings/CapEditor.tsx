@@ -30,7 +30,7 @@ export function CapEditor(): ReactElement {
   const { getText, formatRate } = localizer;
   const { runTask } = useExclusiveTask();
   const saveMarketRule = useSettingsStore((state) => state.saveMarketRule);
-  const reportStatus = useToastStore((state) => state.reportStatus);
+  const addStatusToast = useToastStore((state) => state.addStatusToast);
   const form = useEditorForm({
     localizer,
     createDraft: () => createDraftFromRule(rule, localizer),
@@ -45,8 +45,8 @@ export function CapEditor(): ReactElement {
     runTask(async () => {
       await saveMarketRule(updatedRule);
       form.closeEditor();
-      reportStatus('success', getText('settings.capSaved'));
-    }).catch(() => reportStatus('error', getText('common.saveFailed')));
+      addStatusToast('success', getText('settings.capSaved'));
+    }).catch(() => addStatusToast('error', getText('common.saveFailed')));
   }
 
   return (

@@ -4,7 +4,7 @@ import { useLocalizer } from '../../hooks/useLocalizer';
 import { useMarketRule } from '../../hooks/useMarketRule';
 import { useScreenRouter } from '../../hooks/useScreenRouter';
 import { useToday } from '../../hooks/useToday';
-import { createOutdatedCapNotice } from '../../lib/descriptions/notices';
+import { createOutdatedCapNotice } from '../../lib/descriptions/capNotices';
 import type { MarketCode } from '../../lib/market/markets';
 import { Banner } from '../ui/Banner';
 
@@ -13,7 +13,10 @@ type Props = { marketCode: MarketCode };
 /** Opens the cap's editor. Renders nothing while the cap is recent. */
 export function OutdatedCapBanner({ marketCode }: Props): ReactElement | null {
   const { pushRoute } = useScreenRouter();
-  const notice = createOutdatedCapNotice(useMarketRule(marketCode), useToday(), useLocalizer());
+  const localizer = useLocalizer();
+  const rule = useMarketRule(marketCode);
+  const today = useToday();
+  const notice = createOutdatedCapNotice(rule, today, localizer);
   if (notice === null) return null;
   return (
     <Banner

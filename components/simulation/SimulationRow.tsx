@@ -7,7 +7,7 @@ import { USURY_ICONS } from './usuryIcons';
 import { useMarketLocalizer } from '../../hooks/useLocalizer';
 import { useMarketRule } from '../../hooks/useMarketRule';
 import { describeOffer } from '../../lib/descriptions/describeOffer';
-import { joinSpokenParts } from '../../lib/i18n/joinTexts';
+import { joinAccessibilityLabel } from '../../lib/i18n/joinTexts';
 import { roundToIncrement } from '../../lib/loan/money';
 import type { Simulation } from '../../lib/simulation/simulation';
 import { getUsuryStatus } from '../../lib/simulation/usuryStatus';
@@ -35,7 +35,7 @@ export function SimulationRow({ simulation, leading, ...touchableProps }: Props)
   const subtitle = describeOffer(simulation, localizer);
   const installment = formatMoney(roundToIncrement(resultSummary.installment, roundingIncrement));
   const apr = formatApr(resultSummary.aprPercent);
-  const spokenLabel = joinSpokenParts(
+  const accessibilityLabel = joinAccessibilityLabel(
     name,
     subtitle,
     `${getText('figures.installment')} ${installment}`,
@@ -44,7 +44,7 @@ export function SimulationRow({ simulation, leading, ...touchableProps }: Props)
   );
 
   return (
-    <Touchable aria-label={spokenLabel} {...touchableProps}>
+    <Touchable aria-label={accessibilityLabel} {...touchableProps}>
       <View
         className={clsx(
           'min-h-16 flex-row items-center gap-3 px-3.5 py-3',

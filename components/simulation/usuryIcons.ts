@@ -2,7 +2,7 @@ import type { ColorToken } from '../../constants/theme';
 import type { UsuryStatus } from '../../lib/simulation/usuryStatus';
 import type { IconName } from '../ui/Icon';
 
-export type StatusIcon = Readonly<{ name: IconName; color: ColorToken }>;
+type StatusIcon = Readonly<{ name: IconName; color: ColorToken }>;
 
 /** Only the statuses that need attention have an icon. */
 export const USURY_ICONS: Partial<Record<UsuryStatus, StatusIcon>> = {

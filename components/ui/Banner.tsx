@@ -7,8 +7,8 @@ import { Touchable } from './Touchable';
 import { Caption, Typography } from './Typography';
 import type { ColorToken } from '../../constants/theme';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import type { Notice } from '../../lib/descriptions/notices';
-import { joinSpokenParts } from '../../lib/i18n/joinTexts';
+import type { Notice } from '../../lib/descriptions/notice';
+import { joinAccessibilityLabel } from '../../lib/i18n/joinTexts';
 
 const APPEARANCES: Record<
   Notice['tone'],
@@ -29,8 +29,8 @@ type Props = { notice: Notice; icon?: IconName; onPress?: () => void };
 export function Banner({ notice: { tone, title, message }, icon, onPress }: Props): ReactElement {
   const appearance = APPEARANCES[tone];
   const isAlert = tone === 'danger' || tone === 'warning';
-  const spokenText = joinSpokenParts(title, message);
-  useAnnouncement(isAlert ? spokenText : undefined);
+  const accessibilityLabel = joinAccessibilityLabel(title, message);
+  useAnnouncement(isAlert ? accessibilityLabel : undefined);
 
   const content = (
     <View className={clsx('flex-row gap-2.5 rounded-2xl px-3.5 py-3', appearance.className)}>
@@ -50,11 +50,11 @@ export function Banner({ notice: { tone, title, message }, icon, onPress }: Prop
   );
 
   return onPress ? (
-    <Touchable aria-label={spokenText} onPress={onPress}>
+    <Touchable aria-label={accessibilityLabel} onPress={onPress}>
       {content}
     </Touchable>
   ) : (
-    <View accessible role={isAlert ? 'alert' : undefined} aria-label={spokenText}>
+    <View accessible role={isAlert ? 'alert' : undefined} aria-label={accessibilityLabel}>
       {content}
     </View>
   );

@@ -4,9 +4,7 @@ import type { ReactElement } from 'react';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
 import { Typography } from './Typography';
-import type { ColorToken } from '../../constants/theme';
-
-const MAX_LABEL_FONT_SCALE = 1.5;
+import { MAX_LABEL_FONT_SCALE, type ColorToken } from '../../constants/theme';
 
 type ButtonVariant = 'primary' | 'secondary' | 'danger' | 'completed' | 'unavailable';
 

@@ -25,7 +25,7 @@ export function ChipGroup<Value>({
       renderItem={({ item: option }) => (
         <Chip
           role="radio"
-          aria-label={option.spokenLabel ?? option.label}
+          aria-label={option.accessibilityLabel ?? option.label}
           aria-checked={option.value === selectedValue}
           label={option.label}
           isSelected={option.value === selectedValue}

@@ -11,7 +11,7 @@ import { FOOTER_PADDING, ScreenFooter } from './ScreenFooter';
 import { HasFailedSubmitContext } from '../../hooks/useFieldValidation';
 
 /** Keeps the rest of the focused field, and the message under it, above the footer. */
-const CARET_CLEARANCE = 48;
+const CARET_BOTTOM_OFFSET = 48;
 
 type Props = {
   /** Each increase scrolls to the first field that shows an error. */
@@ -34,7 +34,7 @@ export function FormLayout({ failedSubmitCount, footer, children }: Props): Reac
         <KeyboardAwareScrollView
           ref={scrollViewRef}
           enabled={isFocused}
-          bottomOffset={footerHeight - coveredPadding + CARET_CLEARANCE}
+          bottomOffset={footerHeight - coveredPadding + CARET_BOTTOM_OFFSET}
           keyboardShouldPersistTaps="handled"
         >
           <View ref={contentRef} collapsable={false} className="gap-5 px-4 pb-6 pt-2">

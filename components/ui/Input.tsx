@@ -18,7 +18,7 @@ export type InputProps = Omit<TextInputProps, 'onFocus' | 'onBlur'> & {
 };
 
 /** A TextInput in the app's colours, without a frame. */
-export function BareInput({
+export function BaseInput({
   label,
   validation,
   style,
@@ -29,7 +29,7 @@ export function BareInput({
 
   function handleBlur(): void {
     onBlur?.();
-    // Passing through an empty field is not a mistake until the form is submitted.
+    // An empty `value` is validated on submit, not on blur.
     if (inputProps.value) validation?.onBlur();
   }
 
@@ -76,7 +76,7 @@ export function Input({
       )}
     >
       {prefix}
-      <BareInput
+      <BaseInput
         {...inputProps}
         style={{ fontFamily, fontSize, flex: 1, minWidth: 0, alignSelf: 'stretch' }}
         onFocus={() => {

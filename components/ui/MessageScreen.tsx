@@ -4,7 +4,7 @@ import { ScrollView } from 'react-native';
 import { EmptyState, type EmptyStateProps } from './EmptyState';
 import { Screen } from './Screen';
 
-/** A screen that can only explain why it has no content, and offer a way on. */
+/** A full-screen EmptyState. */
 export function MessageScreen(props: EmptyStateProps): ReactElement {
   return (
     <Screen>

@@ -4,7 +4,7 @@ import { Field } from './Field';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
 import { Typography } from './Typography';
-import { joinSpokenParts } from '../../lib/i18n/joinTexts';
+import { joinAccessibilityLabel } from '../../lib/i18n/joinTexts';
 
 type Props = {
   label: string;
@@ -19,7 +19,7 @@ export function PickerField({ label, valueText, hint, icon, onPress }: Props): R
   return (
     <Field label={label} hint={hint}>
       <Touchable
-        aria-label={joinSpokenParts(label, valueText)}
+        aria-label={joinAccessibilityLabel(label, valueText)}
         className="min-h-control flex-row items-center gap-2 rounded-field border border-border bg-surface px-3.5 py-2"
         onPress={onPress}
       >

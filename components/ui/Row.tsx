@@ -6,7 +6,7 @@ import { IconTile } from './IconTile';
 import { Touchable, type TouchableProps } from './Touchable';
 import { Caption, Typography } from './Typography';
 import type { ColorToken } from '../../constants/theme';
-import { joinSpokenParts } from '../../lib/i18n/joinTexts';
+import { joinAccessibilityLabel } from '../../lib/i18n/joinTexts';
 
 /** A line of coloured text that asks for attention. */
 export type RowStatus = Readonly<{ text: string; color: ColorToken }>;
@@ -48,7 +48,10 @@ export function Row({
   ...touchableProps
 }: ContentProps & TouchableProps): ReactElement {
   return (
-    <Touchable aria-label={joinSpokenParts(title, subtitle, status?.text)} {...touchableProps}>
+    <Touchable
+      aria-label={joinAccessibilityLabel(title, subtitle, status?.text)}
+      {...touchableProps}
+    >
       <RowContent
         icon={icon}
         title={title}

@@ -5,9 +5,7 @@ import Animated, { useReducedMotion } from 'react-native-reanimated';
 import type { ChoiceProps } from './choice';
 import { Touchable } from './Touchable';
 import { Typography } from './Typography';
-import { ANIMATION_DURATIONS_MS } from '../../constants/theme';
-
-const MAX_LABEL_FONT_SCALE = 1.5;
+import { ANIMATION_DURATIONS_MS, MAX_LABEL_FONT_SCALE } from '../../constants/theme';
 
 export function SegmentedControl<Value>({
   label,
@@ -43,7 +41,7 @@ export function SegmentedControl<Value>({
           <View key={option.label} className="flex-1">
             <Touchable
               role="radio"
-              aria-label={option.spokenLabel ?? option.label}
+              aria-label={option.accessibilityLabel ?? option.label}
               aria-checked={index === selectedIndex}
               className="items-center justify-center"
               hasHaptics

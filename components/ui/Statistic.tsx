@@ -7,7 +7,7 @@ import { Swatch } from './Swatch';
 import { Touchable } from './Touchable';
 import { Caption } from './Typography';
 import type { ColorToken } from '../../constants/theme';
-import { joinSpokenParts } from '../../lib/i18n/joinTexts';
+import { joinAccessibilityLabel } from '../../lib/i18n/joinTexts';
 
 type Props = {
   label: string;
@@ -20,7 +20,7 @@ type Props = {
 
 export function Statistic({ label, value, note, swatchColor, onInfoPress }: Props): ReactElement {
   const containerProps = {
-    'aria-label': joinSpokenParts(label, value, note),
+    'aria-label': joinAccessibilityLabel(label, value, note),
     className: 'gap-0.5',
   };
   const content = (

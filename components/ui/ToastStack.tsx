@@ -8,7 +8,7 @@ import { Typography } from './Typography';
 import { ANIMATION_DURATIONS_MS, type ColorToken } from '../../constants/theme';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useToastStore } from '../../hooks/useStores';
-import { joinSpokenParts } from '../../lib/i18n/joinTexts';
+import { joinAccessibilityLabel } from '../../lib/i18n/joinTexts';
 import type { Toast } from '../../lib/state/createToastStore';
 
 const ENTERING_ANIMATION = FadeInDown.duration(ANIMATION_DURATIONS_MS.control);
@@ -21,7 +21,7 @@ const TOAST_ICONS: Record<Toast['kind'], { name: IconName; color: ColorToken }> 
 
 function ToastItem({ toast: { key, kind, message, action } }: { toast: Toast }): ReactElement {
   const removeToast = useToastStore((state) => state.removeToast);
-  useAnnouncement(joinSpokenParts(message, action?.label));
+  useAnnouncement(joinAccessibilityLabel(message, action?.label));
 
   function runAction(): void {
     removeToast(key);

@@ -2,7 +2,7 @@ export type Option<Value> = Readonly<{
   value: Value;
   label: string;
   /** Replaces an abbreviated `label` for screen readers. */
-  spokenLabel?: string;
+  accessibilityLabel?: string;
   description?: string;
 }>;
 

@@ -3,7 +3,7 @@ import { clampValue, sumBy } from '../loan/arithmetic';
 const MAX_BAR_GAP = 8;
 const MAX_BAR_WIDTH = 96;
 const MAX_CORNER_RADIUS = 4;
-const SEGMENT_GAP = 1.5;
+const LAYER_GAP = 1.5;
 const MIN_SEGMENT_HEIGHT = 1.5;
 
 type PlotSize = Readonly<{ width: number; height: number }>;
@@ -36,7 +36,7 @@ function buildSegmentPath({ x: left, width }: BarSpan, top: number, bottom: numb
 export function buildLayerPaths(stacks: readonly (readonly number[])[], plot: PlotSize): string[] {
   const layerPaths = stacks[0].map(() => '');
   const maxTotal = Math.max(...stacks.map((stack) => sumBy(stack, (value) => value)));
-  const scalableHeight = plot.height - layerPaths.length * (SEGMENT_GAP + MIN_SEGMENT_HEIGHT);
+  const scalableHeight = plot.height - layerPaths.length * (LAYER_GAP + MIN_SEGMENT_HEIGHT);
 
   for (const [barIndex, stack] of stacks.entries()) {
     const span = getBarSpan(barIndex, plot.width, stacks.length);
@@ -45,7 +45,7 @@ export function buildLayerPaths(stacks: readonly (readonly number[])[], plot: Pl
       if (value === 0) continue;
       const top = bottom - Math.max((value / maxTotal) * scalableHeight, MIN_SEGMENT_HEIGHT);
       layerPaths[layerIndex] += buildSegmentPath(span, top, bottom);
-      bottom = top - SEGMENT_GAP;
+      bottom = top - LAYER_GAP;
     }
   }
   return layerPaths;

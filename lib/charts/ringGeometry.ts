@@ -3,7 +3,7 @@ import { arc, pie, type PieArcDatum } from 'd3-shape';
 import { sumBy } from '../loan/arithmetic';
 
 const FULL_TURN = 2 * Math.PI;
-const GAP_ANGLE = 0.028;
+const PAD_ANGLE = 0.028;
 /** Keeps a very small value visible between its gaps. */
 const MIN_SEGMENT_SHARE = 0.006;
 
@@ -11,8 +11,8 @@ export type RingSize = Readonly<{ diameter: number; thickness: number }>;
 
 function layOutSegments(values: readonly number[]): PieArcDatum<number>[] {
   const minValue = sumBy(values, (value) => value) * MIN_SEGMENT_SHARE;
-  const gapAngle = values.length > 1 ? GAP_ANGLE : 0;
-  return pie<number>().sort(null).padAngle(gapAngle)(
+  const padAngle = values.length > 1 ? PAD_ANGLE : 0;
+  return pie<number>().sort(null).padAngle(padAngle)(
     values.map((value) => Math.max(value, minValue)),
   );
 }

@@ -1,7 +1,6 @@
 import type { Localizer } from '../i18n/localizer';
 import { MAX_DISPLAYED_PERCENT } from '../i18n/numberFormatter';
-import { roundToDecimals } from '../loan/arithmetic';
-import { convertRate } from '../loan/rates';
+import { convertRate, roundRatePercent } from '../loan/rates';
 import type { OfferAnalysis } from '../simulation/analyzeOffer';
 
 /** Relates the real APR to the figure that the lender quotes; null when there is nothing to add. */
@@ -20,7 +19,7 @@ export function describeApr(
   const hasOneRate = offer.product !== 'SINGLE_CARD' && offer.rateChanges.length === 0;
   if (!hasOneRate || plan.totalFees === 0 || plan.aprPercent > MAX_DISPLAYED_PERCENT) return null;
 
-  const rateValue = roundToDecimals(convertRate(offer, 'AE'), 2);
+  const rateValue = roundRatePercent(convertRate(offer, 'AE'));
   return getText('result.feePoints', {
     rate: formatRate({ rateType: 'AE', rateValue }),
     points: formatNumber(plan.aprPercent - rateValue, 2),

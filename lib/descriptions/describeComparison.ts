@@ -1,4 +1,4 @@
-import type { Notice } from './notices';
+import type { Notice } from './notice';
 import type { TextKey } from '../i18n/catalogue';
 import type { MarketLocalizer } from '../i18n/marketLocalizer';
 import {
@@ -10,11 +10,13 @@ import {
 } from '../simulation/comparison';
 import type { UsuryStatus } from '../simulation/usuryStatus';
 
+const BEST_RANK = 0;
+
 /** One offer of a comparison, with the localizer of its own market. */
 export type ComparisonColumn = ComparedOffer &
   Readonly<{ localizer: MarketLocalizer; usuryStatus: UsuryStatus }>;
 
-export type ComparisonCell = Readonly<{ text: string; isBest: boolean }>;
+type ComparisonCell = Readonly<{ text: string; isBest: boolean }>;
 export type ComparisonRow = Readonly<{ labelKey: TextKey; cells: readonly ComparisonCell[] }>;
 
 type MoneyFigure = 'installment' | 'firstPayment' | 'totalInterest' | 'totalFees' | 'totalPaid';
@@ -58,7 +60,7 @@ export function listFigureRows(columns: readonly ComparisonColumn[]): Comparison
 export function buildUsuryRow(columns: readonly ComparisonColumn[]): ComparisonRow {
   const isRanked = columns.every(({ usuryStatus }) => usuryStatus !== 'HOUSING_CAP_UNCHECKED');
   const statuses = columns.map(({ usuryStatus, localizer }) => ({
-    value: isRanked && usuryStatus === 'WITHIN_CAP' ? 0 : null,
+    value: isRanked && usuryStatus === 'WITHIN_CAP' ? BEST_RANK : null,
     text: localizer.getText(`usury.statuses.${usuryStatus}`),
   }));
   return buildRow('usury.title', statuses);

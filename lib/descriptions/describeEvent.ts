@@ -7,7 +7,7 @@ import type { LoanEvent } from '../loan/loanEvents';
 import type { ExtraPayment, Fee, RateChange } from '../loan/types';
 import { ADVANCE_FEE_ID } from '../simulation/simulation';
 
-export type EventDescription = Readonly<{ title: string; detail: string }>;
+type EventDescription = Readonly<{ title: string; detail: string }>;
 
 /** Returns the user's label, or a translated name for a fee that has none. */
 export function getFeeName(fee: Fee, { getText }: Localizer): string {

@@ -1,6 +1,6 @@
 import type { FieldError } from '../form/fieldResult';
 import type { MarketLocalizer } from '../i18n/marketLocalizer';
-import { MAX_AMOUNT, MAX_RATE_AE } from '../loan/limits';
+import { MAX_AMOUNT_MINOR_UNITS, MAX_RATE_AE } from '../loan/limits';
 import { convertCap } from '../loan/rateCap';
 import { MAX_NAME_LENGTH } from '../simulation/simulation';
 
@@ -13,7 +13,7 @@ export function describeFieldError(
   const rateType = 'rateType' in error ? error.rateType : 'AE';
   return localizer.getText(`errors.${error.errorCode}`, {
     ...error,
-    maxAmount: localizer.formatMoney(MAX_AMOUNT),
+    maxAmount: localizer.formatMoney(MAX_AMOUNT_MINOR_UNITS),
     maxRate: localizer.formatRate(convertCap(MAX_RATE_AE, rateType)),
     maxNameLength: MAX_NAME_LENGTH,
   });

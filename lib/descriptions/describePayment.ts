@@ -3,12 +3,12 @@ import type { Localizer } from '../i18n/localizer';
 import type { MarketLocalizer } from '../i18n/marketLocalizer';
 import { sumBy } from '../loan/arithmetic';
 import type { PaymentPlan } from '../loan/buildPaymentPlan';
-import { getMonthlyExtra, getUnfinancedFees } from '../loan/planBreakdown';
+import { getMonthlyExtra, getUnfinancedFeeTotal } from '../loan/planBreakdown';
 import type { LoanTerms } from '../loan/types';
 import type { OfferAnalysis } from '../simulation/analyzeOffer';
 
 /** The figure that leads Result and the PDF. `notes` say what else the borrower pays. */
-export type Headline = Readonly<{ label: string; amount: string; notes: readonly string[] }>;
+type Headline = Readonly<{ label: string; amount: string; notes: readonly string[] }>;
 
 function isInstallmentFixed(terms: LoanTerms): boolean {
   return (
@@ -29,7 +29,7 @@ export function describeAddedFees(
   plan: PaymentPlan,
   { getText, formatMoney }: MarketLocalizer,
 ): string | null {
-  const addedFees = getUnfinancedFees(plan);
+  const addedFees = getUnfinancedFeeTotal(plan);
   if (addedFees === 0) return null;
   if (plan.firstPayment === plan.installment) {
     return getText('payment.plusFees', { amount: formatMoney(addedFees) });

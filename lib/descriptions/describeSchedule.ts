@@ -2,7 +2,7 @@ import type { MarketLocalizer } from '../i18n/marketLocalizer';
 import { MONEY_COLUMNS, sumColumn, type LoanYear } from '../loan/planBreakdown';
 import type { RateChange } from '../loan/types';
 
-export const ROW_MARKERS = ['rateChange', 'extra'] as const;
+const ROW_MARKERS = ['rateChange', 'extra'] as const;
 export type RowMarker = (typeof ROW_MARKERS)[number];
 
 /** `cells` follow MONEY_COLUMNS. */

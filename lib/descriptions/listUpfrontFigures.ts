@@ -1,14 +1,14 @@
 import type { MarketLocalizer } from '../i18n/marketLocalizer';
 import type { PaymentPlan } from '../loan/buildPaymentPlan';
 
-export type Figure = Readonly<{ label: string; value: string }>;
+export type LabeledFigure = Readonly<{ label: string; value: string }>;
 
 /** Returns what month-0 fees change: the amount received, the starting balance, both or neither. */
 export function listUpfrontFigures(
   plan: PaymentPlan,
   { getText, formatMoney }: MarketLocalizer,
-): Figure[] {
-  const figures: Figure[] = [];
+): LabeledFigure[] {
+  const figures: LabeledFigure[] = [];
   if (plan.upfrontFees.withheld > 0) {
     figures.push({
       label: getText('figures.amountReceived'),

@@ -4,7 +4,7 @@ import type { Localizer } from '../i18n/localizer';
 import type { ExtraPayment, ExtraPaymentMode } from '../loan/types';
 import { createId } from '../simulation/createId';
 
-export type ExtraPaymentDraft = Readonly<{
+type ExtraPaymentDraft = Readonly<{
   id: string;
   amountText: string;
   fromMonthText: string;

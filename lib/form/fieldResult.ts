@@ -30,7 +30,7 @@ export type FieldError = Readonly<
 
 export type FieldResult<Value = number> = Readonly<{ value: Value }> | FieldError;
 
-export type FieldErrors<FieldName extends PropertyKey> = Partial<Record<FieldName, FieldError>>;
+type FieldErrors<FieldName extends PropertyKey> = Partial<Record<FieldName, FieldError>>;
 
 /** `value` is null exactly when `errors` has an entry. */
 export type FormResult<Value, FieldName extends PropertyKey> = Readonly<{
@@ -57,6 +57,7 @@ export function combineFieldResults<Values extends object>(results: {
     if (isFieldError(result)) errors[name] = result;
     else values[name] = result.value;
   }
+  // True exactly when `errors` is empty; it narrows the type without an assertion.
   const hasEveryValue = (candidate: Partial<Values>): candidate is Values =>
     Object.keys(results).every((name) => name in candidate);
   return { value: hasEveryValue(values) ? values : null, errors };

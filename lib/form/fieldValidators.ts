@@ -5,7 +5,7 @@ import { isFieldError, type FieldError, type FieldResult } from './fieldResult';
 import { normalizeWhitespace } from './normalizeWhitespace';
 import { parseAmount } from './parseAmount';
 import { parsePercent } from './parsePercent';
-import { MAX_AMOUNT, MAX_FEE_PERCENT, MAX_RATE_AE } from '../loan/limits';
+import { MAX_AMOUNT_MINOR_UNITS, MAX_FEE_PERCENT, MAX_RATE_AE } from '../loan/limits';
 import { isRateAboveCap } from '../loan/rateCap';
 import type { RateType } from '../loan/types';
 import { PRODUCT_RULES, type Product } from '../simulation/products';
@@ -38,14 +38,14 @@ function validateMonthCount(
 }
 
 export function validateAmount(text: string): FieldResult {
-  const isInRange = (amount: number): boolean => amount > 0 && amount <= MAX_AMOUNT;
+  const isInRange = (amount: number): boolean => amount > 0 && amount <= MAX_AMOUNT_MINOR_UNITS;
   return checkRange(parseAmount(text), isInRange, { errorCode: 'AMOUNT_OUT_OF_RANGE' });
 }
 
 /** A blank field is 0. */
 export function validateOptionalAmount(text: string): FieldResult {
   if (isBlankText(text)) return { value: 0 };
-  const isInRange = (amount: number): boolean => amount <= MAX_AMOUNT;
+  const isInRange = (amount: number): boolean => amount <= MAX_AMOUNT_MINOR_UNITS;
   return checkRange(parseAmount(text), isInRange, { errorCode: 'AMOUNT_OUT_OF_RANGE' });
 }
 

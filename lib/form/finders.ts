@@ -5,7 +5,7 @@ import { combineFieldResults, type FormResult } from './fieldResult';
 import { validateAmount, validateRate, validateTerm } from './fieldValidators';
 import type { SimulationDraft } from './simulationDraft';
 import type { Localizer } from '../i18n/localizer';
-import { MAX_AMOUNT } from '../loan/limits';
+import { MAX_AMOUNT_MINOR_UNITS } from '../loan/limits';
 import { solveAmount } from '../loan/solveAmount';
 import { solveRate } from '../loan/solveRate';
 import type { LoanTerms, Rate } from '../loan/types';
@@ -47,7 +47,7 @@ export function findRate(
 }
 
 /** Returns the changes after which the form's first installment is the quoted one. */
-export function applyFoundRate(
+export function buildQuoteDraftChanges(
   draft: FinderDraft,
   rate: Rate,
   localizer: Localizer,
@@ -81,7 +81,7 @@ export function findAffordableAmount(
   const price = addDownPayment(draft, loanAmount);
   if (loanAmount === 0)
     return { value: null, errors: { payment: { errorCode: 'BUDGET_TOO_SMALL' } } };
-  if (price > MAX_AMOUNT)
+  if (price > MAX_AMOUNT_MINOR_UNITS)
     return { value: null, errors: { payment: { errorCode: 'BUDGET_TOO_LARGE' } } };
   return { value: { loanAmount, price }, errors };
 }

@@ -2,8 +2,8 @@ import type { FieldResult } from './fieldResult';
 import { findCharacterError } from './findCharacterError';
 import { normalizeWhitespace } from './normalizeWhitespace';
 
-const CURRENCY_PREFIX = /^(COP|COL|USD|US)? ?\$? ?/i;
-const CURRENCY_SUFFIX = / ?(COP|USD|pesos|d[oó]lares|dollars|\$)$/i;
+const CURRENCY_PREFIX_PATTERN = /^(COP|COL|USD|US)? ?\$? ?/i;
+const CURRENCY_SUFFIX_PATTERN = / ?(COP|USD|pesos|d[oó]lares|dollars|\$)$/i;
 const ALLOWED_CHARACTERS = /^[\d.,'’´ ]+$/;
 /** A separator before at most two final digits is decimal; before three it groups thousands. */
 const DECIMAL_PART = /([.,])(\d{0,2})$/;
@@ -23,8 +23,8 @@ function isValidIntegerPart(text: string): boolean {
  */
 export function parseAmount(text: string): FieldResult {
   const numberText = normalizeWhitespace(text)
-    .replace(CURRENCY_PREFIX, '')
-    .replace(CURRENCY_SUFFIX, '');
+    .replace(CURRENCY_PREFIX_PATTERN, '')
+    .replace(CURRENCY_SUFFIX_PATTERN, '');
   const characterError = findCharacterError(numberText, ALLOWED_CHARACTERS);
   if (characterError) return characterError;
 

@@ -4,7 +4,7 @@ import type { Localizer } from '../i18n/localizer';
 import type { RateChange, RateType } from '../loan/types';
 import { createId } from '../simulation/createId';
 
-export type RateChangeDraft = Readonly<{
+type RateChangeDraft = Readonly<{
   id: string;
   fromMonthText: string;
   rateText: string;

@@ -3,7 +3,7 @@ import { MONTHS_PER_YEAR, parseIsoDate } from '../loan/calendar';
 import type { IsoDate } from '../loan/types';
 
 /** Lenders quote shorter terms in months, and longer ones in years. */
-const MIN_TERM_MONTHS_IN_YEARS = 120;
+const YEAR_FORMAT_THRESHOLD_MONTHS = 120;
 
 export type DateFormatter = Readonly<{
   /** "Jan 8, 2027" */
@@ -45,7 +45,7 @@ export function createDateFormatter(getText: GetText): DateFormatter {
     formatLongMonth: (date) => formatMonthAndYear(date, longMonthNames),
     formatDuration,
     formatTerm: (termMonths) =>
-      termMonths < MIN_TERM_MONTHS_IN_YEARS
+      termMonths < YEAR_FORMAT_THRESHOLD_MONTHS
         ? getText('formats.monthCount', { count: termMonths })
         : formatDuration(termMonths),
   };

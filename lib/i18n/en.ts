@@ -524,7 +524,6 @@ export const en = {
   pdf: {
     title: 'Payment plan',
     terms: 'Terms',
-    product: 'Product',
     page: 'Page %{page} of %{pageCount}',
     disclaimer:
       'An estimate made with Cuotalia on %{date}. It is not an offer; your lender’s figures can differ.',

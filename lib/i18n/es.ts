@@ -522,7 +522,6 @@ export const es: Catalogue = {
   pdf: {
     title: 'Plan de pagos',
     terms: 'Condiciones',
-    product: 'Producto',
     page: 'Página %{page} de %{pageCount}',
     disclaimer:
       'Estimado hecho con Cuotalia el %{date}. No es una oferta; las cifras de tu entidad pueden variar.',

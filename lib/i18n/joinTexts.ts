@@ -6,7 +6,7 @@ export function joinDetails(...parts: OptionalText[]): string {
 }
 
 /** Joins the parts that are present with commas, where a screen reader pauses. */
-export function joinSpokenParts(...parts: OptionalText[]): string {
+export function joinAccessibilityLabel(...parts: OptionalText[]): string {
   return parts.filter(Boolean).join(', ');
 }
 

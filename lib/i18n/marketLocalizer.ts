@@ -40,8 +40,8 @@ export function createMarketLocalizer(
     return formatAmount(amount, Math.max(decimalCount, countAmountDecimals(amount)));
   }
 
-  function addCurrency(number: string): string {
-    const money = localizer.getText('formats.money', { number });
+  function addCurrency(numberText: string): string {
+    const money = localizer.getText('formats.money', { number: numberText });
     return isActiveMarket ? money : `${money}\u00a0${currency}`;
   }
 

@@ -3,6 +3,7 @@ import type { I18n } from 'i18n-js';
 import type { GetText } from './catalogue';
 import { roundToDecimals } from '../loan/arithmetic';
 import { MINOR_UNITS_PER_MAJOR_UNIT } from '../loan/money';
+import { roundRatePercent } from '../loan/rates';
 import type { Rate } from '../loan/types';
 
 export const MAX_DISPLAYED_PERCENT = 9999;
@@ -72,7 +73,7 @@ export function createNumberFormatter(i18n: I18n, getText: GetText): NumberForma
     },
     formatRate,
     formatRoundedRate: ({ rateType, rateValue }) =>
-      formatRate({ rateType, rateValue: roundToDecimals(rateValue, 2) }),
+      formatRate({ rateType, rateValue: roundRatePercent(rateValue) }),
     formatAmountInput: (amount) =>
       i18n.numberToRounded(amount / MINOR_UNITS_PER_MAJOR_UNIT, {
         precision: countAmountDecimals(amount),

@@ -5,7 +5,7 @@ import { roundToIncrement } from './money';
 import { roundSchedule } from './roundSchedule';
 import type { Fee, LoanTerms, ScheduleRow } from './types';
 
-export type FeeTotal = Readonly<{ fee: Fee; total: number }>;
+type FeeTotal = Readonly<{ fee: Fee; total: number }>;
 
 /** A loan as it is displayed: every amount is rounded, and the totals are the rows' sums. */
 export type PaymentPlan = Readonly<{
@@ -44,7 +44,7 @@ function allocateFeeTotals(
   });
 }
 
-/** The one source of displayed figures, for every screen and the PDF. */
+/** Returns the rows and totals of `terms`, rounded to `roundingIncrement` minor units. */
 export function buildPaymentPlan(terms: LoanTerms, roundingIncrement: number): PaymentPlan {
   // A plan holds no usury status, so it needs no cap and stays valid when the cap is edited.
   const { rows: exactRows, summary } = calculateLoan(terms, Infinity);

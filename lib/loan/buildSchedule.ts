@@ -17,7 +17,7 @@ type Debt = {
 /** The loan between two rows. The `pay…` functions update it in place. */
 type LoanState = Debt & { monthlyRate: number; growthRate: number; nextPrincipal: number };
 
-function amortizeDebt(debt: Debt, rate: Rate, system: AmortizationSystem): LoanState {
+function createLoanState(debt: Debt, rate: Rate, system: AmortizationSystem): LoanState {
   const { balance, remainingMonths } = debt;
   const monthlyRate = getMonthlyRate(rate);
   const growthRate = getPrincipalGrowthRate(system, monthlyRate);
@@ -29,7 +29,7 @@ function amortizeDebt(debt: Debt, rate: Rate, system: AmortizationSystem): LoanS
 export function getInitialLoanState(terms: LoanTerms): LoanState {
   const balance = terms.amount + getUpfrontFees(terms).financed;
   const debt = { balance, remainingMonths: terms.termMonths };
-  return amortizeDebt(debt, getInitialRate(terms), terms.amortizationSystem);
+  return createLoanState(debt, getInitialRate(terms), terms.amortizationSystem);
 }
 
 /** Pays the principal part of one installment, and returns it. */
@@ -69,7 +69,7 @@ export function buildSchedule(terms: LoanTerms): ScheduleRow[] {
 
   for (let period = 1; loan.balance > 0; period++) {
     const rateChange = rateChangesByMonth.get(period);
-    if (rateChange) loan = amortizeDebt(loan, rateChange, terms.amortizationSystem);
+    if (rateChange) loan = createLoanState(loan, rateChange, terms.amortizationSystem);
 
     const openingBalance = loan.balance;
     const interest = openingBalance * loan.monthlyRate;

@@ -1,11 +1,11 @@
 import { buildSchedule } from './buildSchedule';
 import { getUpfrontFees } from './fees';
-import { isRateAboveCap } from './rateCap';
+import { findRateAboveCap } from './rateCap';
 import { getMonthlyRate, getRateValue, listAppliedRates } from './rates';
 import { solveIrr } from './solveIrr';
 import type { LoanTerms, ScheduleRow, Summary } from './types';
 
-export type LoanResult = Readonly<{ rows: ScheduleRow[]; summary: Summary }>;
+type LoanResult = Readonly<{ rows: ScheduleRow[]; summary: Summary }>;
 
 /** Returns the unrounded schedule and summary of validated `terms`. */
 export function calculateLoan(terms: LoanTerms, usuryCapAE: number): LoanResult {
@@ -34,7 +34,7 @@ export function calculateLoan(terms: LoanTerms, usuryCapAE: number): LoanResult 
     totalFees,
     aprPercent: monthlyIrr === null ? null : getRateValue(monthlyIrr, 'AE'),
     finalTerm: rows.length,
-    exceedsCap: appliedRates.some((rate) => isRateAboveCap(rate, usuryCapAE)),
+    exceedsCap: findRateAboveCap(terms, rows.length, usuryCapAE) !== undefined,
   };
   return { rows, summary };
 }

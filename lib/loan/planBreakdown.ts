@@ -12,7 +12,7 @@ export const MONEY_COLUMNS = [
   'installment',
   'closingBalance',
 ] as const;
-export type MoneyColumn = (typeof MONEY_COLUMNS)[number];
+type MoneyColumn = (typeof MONEY_COLUMNS)[number];
 
 export type LoanYear = Readonly<{
   /** 1 for rows 1 to 12. */
@@ -48,7 +48,7 @@ export function listBalances(rows: readonly ScheduleRow[]): number[] {
 }
 
 /** Returns the fees that are paid on top of the installments, which repay the financed ones. */
-export function getUnfinancedFees(plan: PaymentPlan): number {
+export function getUnfinancedFeeTotal(plan: PaymentPlan): number {
   return plan.totalFees - plan.upfrontFees.financed;
 }
 

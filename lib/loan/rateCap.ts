@@ -1,15 +1,13 @@
-import { roundToDecimals } from './arithmetic';
-import { convertRate } from './rates';
-import type { Rate, RateType } from './types';
+import { convertRate, listAppliedRates, roundRatePercent } from './rates';
+import type { LoanTerms, Rate, RateType } from './types';
 
 /** Caps are published with two decimals. */
-const CAP_DECIMAL_COUNT = 2;
-const CAP_RESOLUTION = 10 ** -CAP_DECIMAL_COUNT;
+const CAP_RESOLUTION = 0.01;
 
 /** Compares an AE rate as entered, and any other rate at the precision of a published cap. */
 export function isRateAboveCap(rate: Rate, capAE: number): boolean {
   if (rate.rateType === 'AE') return rate.rateValue > capAE;
-  return roundToDecimals(convertRate(rate, 'AE'), CAP_DECIMAL_COUNT) > capAE;
+  return roundRatePercent(convertRate(rate, 'AE')) > capAE;
 }
 
 /** Expresses `capAE` in `rateType`, rounded so that the result is itself within the cap. */
@@ -17,8 +15,16 @@ export function convertCap(capAE: number, rateType: RateType): Rate {
   const cap: Rate = { rateType: 'AE', rateValue: capAE };
   if (rateType === 'AE') return cap;
 
-  const nearestValue = roundToDecimals(convertRate(cap, rateType), CAP_DECIMAL_COUNT);
+  const nearestValue = roundRatePercent(convertRate(cap, rateType));
   const nearestRate = { rateType, rateValue: nearestValue };
   if (!isRateAboveCap(nearestRate, capAE)) return nearestRate;
-  return { rateType, rateValue: roundToDecimals(nearestValue - CAP_RESOLUTION, CAP_DECIMAL_COUNT) };
+  return { rateType, rateValue: roundRatePercent(nearestValue - CAP_RESOLUTION) };
+}
+
+export function findRateAboveCap(
+  terms: LoanTerms,
+  finalTerm: number,
+  capAE: number,
+): Rate | undefined {
+  return listAppliedRates(terms, finalTerm).find((rate) => isRateAboveCap(rate, capAE));
 }

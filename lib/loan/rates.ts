@@ -1,3 +1,4 @@
+import { roundToDecimals } from './arithmetic';
 import { MONTHS_PER_YEAR } from './calendar';
 import type { LoanTerms, Rate, RateType } from './types';
 
@@ -24,6 +25,11 @@ export function getRateValue(monthlyRate: number, rateType: RateType): number {
     case 'AN':
       return monthlyRate * MONTHS_PER_YEAR * 100;
   }
+}
+
+/** Rounds to the two decimals with which rates are published and displayed. */
+export function roundRatePercent(percent: number): number {
+  return roundToDecimals(percent, 2);
 }
 
 export function convertRate(rate: Rate, rateType: RateType): number {

@@ -1,17 +1,17 @@
 import { estimateOverviewHeight } from './estimateOverviewHeight';
 import { html, type Markup } from './html';
-import type { Block } from './paginateTables';
+import type { MarkupBlock } from './paginateTables';
 import { PALETTES } from '../../constants/theme';
 import { describeApr } from '../descriptions/describeApr';
 import { describeHeadline } from '../descriptions/describePayment';
 import { listCostSegments, type CostSegment } from '../descriptions/listCostSegments';
-import { listUpfrontFigures, type Figure } from '../descriptions/listUpfrontFigures';
-import type { Notice } from '../descriptions/notices';
+import { listUpfrontFigures, type LabeledFigure } from '../descriptions/listUpfrontFigures';
+import type { Notice } from '../descriptions/notice';
 import { joinDetails } from '../i18n/joinTexts';
 import type { MarketLocalizer } from '../i18n/marketLocalizer';
 import type { OfferAnalysis } from '../simulation/analyzeOffer';
 
-function renderFigure({ label, value }: Figure): Markup {
+function renderFigure({ label, value }: LabeledFigure): Markup {
   return html`<p class="entry"><span class="muted">${label}</span> <b>${value}</b></p>`;
 }
 
@@ -26,7 +26,7 @@ function renderSummary(analysis: OfferAnalysis, localizer: MarketLocalizer): Mar
   const { plan } = analysis;
   const { getText, formatMoney, formatAprWithUnit } = localizer;
   const headline = describeHeadline(analysis, localizer);
-  const figures: Figure[] = [
+  const figures: LabeledFigure[] = [
     { label: getText('figures.totalInterest'), value: formatMoney(plan.totalInterest) },
     { label: getText('figures.totalFees'), value: formatMoney(plan.totalFees) },
     { label: getText('figures.totalPaid'), value: formatMoney(plan.totalPaid) },
@@ -45,7 +45,7 @@ function renderSummary(analysis: OfferAnalysis, localizer: MarketLocalizer): Mar
   </div>`;
 }
 
-function listTerms({ offer, plan }: OfferAnalysis, localizer: MarketLocalizer): Figure[] {
+function listTerms({ offer, plan }: OfferAnalysis, localizer: MarketLocalizer): LabeledFigure[] {
   const { getText, formatExactMoney, formatRate, formatDate } = localizer;
   const propertyTerms = [
     {
@@ -96,7 +96,7 @@ export function buildOverview(
   analysis: OfferAnalysis,
   notices: readonly Notice[],
   localizer: MarketLocalizer,
-): Block {
+): MarkupBlock {
   const { offer, plan } = analysis;
   const { getText } = localizer;
   const terms = listTerms(analysis, localizer);

@@ -1,22 +1,22 @@
+import { buildEventTable } from './buildEventTable';
 import { buildOverview } from './buildOverview';
-import { buildEventTable, buildScheduleTable } from './buildTables';
+import { buildScheduleTable } from './buildScheduleTable';
 import { html, type Markup } from './html';
 import { paginateTables } from './paginateTables';
 import { STYLESHEET } from './stylesheet';
+import { createOutdatedCapNotice, listCapNotices } from '../descriptions/capNotices';
 import {
   createIgnoredEventsNotice,
-  createOutdatedCapNotice,
   createSavingsNotice,
-  listCapNotices,
-  type Notice,
-} from '../descriptions/notices';
+} from '../descriptions/extraPaymentNotices';
+import type { Notice } from '../descriptions/notice';
 import type { MarketLocalizer } from '../i18n/marketLocalizer';
 import { EVENT_LIST_NAMES } from '../loan/loanEvents';
 import type { IsoDate } from '../loan/types';
 import type { MarketRule } from '../market/marketRules';
 import type { OfferAnalysis } from '../simulation/analyzeOffer';
 
-export type PlanDocument = Readonly<{
+type PlanDocument = Readonly<{
   analysis: OfferAnalysis;
   /** The current rule of the offer's own market. */
   marketRule: MarketRule;

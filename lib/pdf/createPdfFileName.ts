@@ -1,5 +1,5 @@
 const FALLBACK_BASE_NAME = 'Cuotalia';
-/** Everything but digits, hyphens and Latin letters, which every file system and URI accepts. */
+/** Matches characters other than digits, hyphens and Latin letters. */
 const UNSAFE_CHARACTERS = /[^0-9A-Za-zÀ-ÖØ-öø-ž-]+/g;
 
 export function createPdfFileName(simulationName: string): string {

@@ -1,6 +1,6 @@
 import type { CostSegment } from '../descriptions/listCostSegments';
-import type { Figure } from '../descriptions/listUpfrontFigures';
-import type { Notice } from '../descriptions/notices';
+import type { LabeledFigure } from '../descriptions/listUpfrontFigures';
+import type { Notice } from '../descriptions/notice';
 import { sumBy } from '../loan/arithmetic';
 
 // Bounds from the stylesheet. Line lengths are in characters.
@@ -19,7 +19,7 @@ function estimateNoticeHeight({ message = '' }: Notice): number {
 /** Returns an upper bound in CSS px, which decides how many table rows fit on page 1. */
 export function estimateOverviewHeight(
   notices: readonly Notice[],
-  terms: readonly Figure[],
+  terms: readonly LabeledFigure[],
   segments: readonly CostSegment[],
 ): number {
   const costLineCount =

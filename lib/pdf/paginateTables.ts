@@ -2,16 +2,16 @@ import { html, type Markup } from './html';
 import { PAGE_BODY_HEIGHT_PX } from './pageLayout';
 
 /** Markup that is never split, with an upper bound on its height. */
-export type Block = Readonly<{ content: Markup; heightPx: number }>;
+export type MarkupBlock = Readonly<{ content: Markup; heightPx: number }>;
 
-export type Table = Readonly<{
+export type PdfTable = Readonly<{
   className: string;
   /** The caption and column names, repeated on every page that the table reaches. */
-  header: Block;
-  rowGroups: readonly Block[];
+  header: MarkupBlock;
+  rowGroups: readonly MarkupBlock[];
 }>;
 
-type TablePart = { table: Table; rows: Markup[] };
+type TablePart = { table: PdfTable; rows: Markup[] };
 type Page = { parts: TablePart[]; freeHeightPx: number };
 
 function renderTablePart({ table, rows }: TablePart): Markup {
@@ -27,7 +27,7 @@ function renderTablePart({ table, rows }: TablePart): Markup {
  * Distributes tables over pages, and returns each page's tables. `reservedHeightPx` of the first
  * page is already in use. WebKit neither repeats a header nor keeps a row whole at a page break.
  */
-export function paginateTables(tables: readonly Table[], reservedHeightPx: number): Markup[][] {
+export function paginateTables(tables: readonly PdfTable[], reservedHeightPx: number): Markup[][] {
   let page: Page = { parts: [], freeHeightPx: PAGE_BODY_HEIGHT_PX - reservedHeightPx };
   const pages = [page];
 

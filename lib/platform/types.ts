@@ -9,12 +9,12 @@ export type KeyValueStore = {
   setItem(key: string, value: string): Promise<void>;
 };
 
-export type PdfPrinter = {
+type PdfPrinter = {
   /** Renders `html` to a PDF named `fileName`, and resolves to its URI. */
   printToFile(html: string, fileName: string): Promise<string>;
 };
 
-export type FileSharer = {
+type FileSharer = {
   /** Resolves when the share sheet closes, whether the user shared or cancelled. */
   sharePdf(uri: string, dialogTitle: string): Promise<void>;
 };
@@ -31,14 +31,14 @@ export type DatePicker =
   | { presentation: 'dialog'; openDialog(value: IsoDate, onChange: (date: IsoDate) => void): void }
   | { presentation: 'inline'; Calendar: ComponentType<CalendarProps> };
 
-export type BackButton = {
+type BackButton = {
   /** Calls `onPress` in place of navigating back, until the returned function is called. */
   interceptPresses(onPress: () => void): () => void;
 };
 
 export type Clock = { getCurrentTime(): Date };
 
-/** What differs off the phone. An entry point hands one implementation to `registerApp`. */
+/** Platform-dependent services, which an entry point passes to `registerApp`. */
 export type PlatformServices = {
   keyValueStore: KeyValueStore;
   pdfPrinter: PdfPrinter;

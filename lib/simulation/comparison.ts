@@ -1,6 +1,6 @@
 import type { Offer } from './simulation';
-import { roundToDecimals } from '../loan/arithmetic';
 import type { PaymentPlan } from '../loan/buildPaymentPlan';
+import { roundRatePercent } from '../loan/rates';
 
 export const MIN_COMPARISON_SIZE = 2;
 export const MAX_COMPARISON_SIZE = 3;
@@ -10,7 +10,7 @@ export type ComparedOffer = Readonly<{ offer: Offer; plan: PaymentPlan }>;
 /** Why the totals paid cannot decide a comparison. */
 type AprRankingReason = 'CURRENCIES_DIFFER' | 'AMOUNTS_DIFFER' | 'TOTALS_TIE';
 
-export type ComparisonSummary = Readonly<
+type ComparisonSummary = Readonly<
   | { kind: 'LOWEST_TOTAL'; name: string; savings: number }
   | { kind: 'LOWEST_APR'; name: string; reason: AprRankingReason }
   | { kind: 'SPLIT'; lowestTotalName: string; lowestAprName: string; savings: number }
@@ -33,7 +33,8 @@ export function flagBestValues(values: readonly RankedValue[]): boolean[] {
 }
 
 function getDisplayedApr({ plan }: ComparedOffer): number {
-  return plan.aprPercent === null ? Number.MAX_VALUE : roundToDecimals(plan.aprPercent, 2);
+  // Not Infinity, because the sort subtracts two values.
+  return plan.aprPercent === null ? Number.MAX_VALUE : roundRatePercent(plan.aprPercent);
 }
 
 function getTotalPaid({ plan }: ComparedOffer): number {

@@ -1,11 +1,12 @@
 import type { Simulation } from './simulation';
 import { countDaysBetween, getLocalIsoDate } from '../dates/localDate';
+import { normalizeWhitespace } from '../form/normalizeWhitespace';
 import type { IsoDate } from '../loan/types';
 
 const COMBINING_MARKS = /[\u0300-\u036f]/g;
 const YEAR_MONTH_LENGTH = 'YYYY-MM'.length;
 
-/** 'today', 'yesterday', or the first day of an earlier month. */
+/** 'today', 'yesterday', or the month of `updatedAt` as YYYY-MM-01. */
 export type DateGroup = string;
 
 type IndexedSimulation = Readonly<{
@@ -21,13 +22,8 @@ export type HistoryEntry = Readonly<{
   isLastInGroup: boolean;
 }>;
 
-function normalizeSearchText(text: string): string {
-  return text
-    .normalize('NFD')
-    .replace(COMBINING_MARKS, '')
-    .replace(/\s+/g, ' ')
-    .trim()
-    .toLowerCase();
+function createSearchKey(text: string): string {
+  return normalizeWhitespace(text).toLowerCase().normalize('NFD').replace(COMBINING_MARKS, '');
 }
 
 function getDateGroup(timestamp: string, today: IsoDate): DateGroup {
@@ -37,22 +33,27 @@ function getDateGroup(timestamp: string, today: IsoDate): DateGroup {
   return `${date.slice(0, YEAR_MONTH_LENGTH)}-01`;
 }
 
-/** Does the work that depends on the list alone, so that a search keystroke only filters. */
+/** Precomputes `searchKey` and `dateGroup`, so that a search keystroke only filters. */
 export function indexSimulations(
   simulations: readonly Simulation[],
   today: IsoDate,
 ): IndexedSimulation[] {
   return simulations.map((simulation) => ({
     simulation,
-    searchKey: normalizeSearchText(simulation.name),
+    searchKey: createSearchKey(simulation.name),
     dateGroup: getDateGroup(simulation.updatedAt, today),
   }));
 }
 
 /** Keeps the names that contain every word of `query`, ignoring case and accents. */
-export function searchHistory(index: readonly IndexedSimulation[], query: string): HistoryEntry[] {
-  const words = normalizeSearchText(query).split(' ');
-  const matches = index.filter(({ searchKey }) => words.every((word) => searchKey.includes(word)));
+export function searchHistory(
+  searchIndex: readonly IndexedSimulation[],
+  query: string,
+): HistoryEntry[] {
+  const words = createSearchKey(query).split(' ');
+  const matches = searchIndex.filter(({ searchKey }) =>
+    words.every((word) => searchKey.includes(word)),
+  );
   return matches.map(({ simulation, dateGroup }, matchIndex) => ({
     simulation,
     dateGroup,

@@ -22,7 +22,7 @@ export type Offer = LoanTerms &
 export type Simulation = Offer &
   Readonly<{ createdAt: string; updatedAt: string; resultSummary: Summary }>;
 
-export function sortByLastUpdate(simulations: readonly Simulation[]): Simulation[] {
+export function sortSimulationsByUpdatedAt(simulations: readonly Simulation[]): Simulation[] {
   return [...simulations].sort(
     (first, second) => Date.parse(second.updatedAt) - Date.parse(first.updatedAt),
   );

@@ -4,13 +4,13 @@ import { PRODUCT_RULES } from './products';
 import type { Offer } from './simulation';
 import { clampValue } from '../loan/arithmetic';
 import { buildPaymentPlan, type PaymentPlan } from '../loan/buildPaymentPlan';
-import { MAX_EXTRA_PAYMENT_COUNT, MAX_AMOUNT } from '../loan/limits';
+import { MAX_EXTRA_PAYMENT_COUNT, MAX_AMOUNT_MINOR_UNITS } from '../loan/limits';
 import { listEventsAfter, upsertEvent } from '../loan/loanEvents';
 import { MINOR_UNITS_PER_MAJOR_UNIT } from '../loan/money';
 import type { ExtraPayment, Fee } from '../loan/types';
 
 const MONTHLY_EXTRA_FRACTION = 0.1;
-const MIN_TERM_FOR_MONTHLY_EXTRA = 4;
+const MIN_TERM_MONTHS_FOR_EXTRA = 4;
 
 type Variation = Readonly<{
   kind: 'PAY_MORE' | 'SHORTER_TERM' | 'LONGER_TERM';
@@ -29,12 +29,15 @@ export type WhatIfScenario = Variation &
   }>;
 
 /** Adds a tenth of `installment` every month, rounded to one significant digit. */
-function addMonthlyExtra(offer: Offer, { installment, finalTerm }: PaymentPlan): Variation | null {
-  if (finalTerm < MIN_TERM_FOR_MONTHLY_EXTRA) return null;
+function createMonthlyExtraVariation(
+  offer: Offer,
+  { installment, finalTerm }: PaymentPlan,
+): Variation | null {
+  if (finalTerm < MIN_TERM_MONTHS_FOR_EXTRA) return null;
   if (offer.extraPayments.length >= MAX_EXTRA_PAYMENT_COUNT) return null;
 
   const roundedExtra = Number((installment * MONTHLY_EXTRA_FRACTION).toPrecision(1));
-  const monthlyExtra = clampValue(roundedExtra, MINOR_UNITS_PER_MAJOR_UNIT, MAX_AMOUNT);
+  const monthlyExtra = clampValue(roundedExtra, MINOR_UNITS_PER_MAJOR_UNIT, MAX_AMOUNT_MINOR_UNITS);
   const extraPayments = upsertEvent(offer.extraPayments, {
     id: createId(),
     month: 1,
@@ -47,7 +50,7 @@ function addMonthlyExtra(offer: Offer, { installment, finalTerm }: PaymentPlan):
 }
 
 /** Returns null when `termMonths` is the offer's own term, or would drop one of its events. */
-function changeTerm(offer: Offer, termMonths: number): Variation | null {
+function createTermVariation(offer: Offer, termMonths: number): Variation | null {
   if (termMonths === offer.termMonths) return null;
   if (listEventsAfter(offer, termMonths).length > 0) return null;
 
@@ -64,13 +67,13 @@ function changeTerm(offer: Offer, termMonths: number): Variation | null {
   };
 }
 
-function getShorterTerm({ product, termMonths }: Offer): number {
+function getShorterTermMonths({ product, termMonths }: Offer): number {
   const { commonTermMonths, minTermMonths } = PRODUCT_RULES[product];
   const shorterTerms = commonTermMonths.filter((months) => months < termMonths);
   return shorterTerms.at(-1) ?? Math.max(Math.floor(termMonths / 2), minTermMonths);
 }
 
-function getLongerTerm({ product, termMonths }: Offer): number {
+function getLongerTermMonths({ product, termMonths }: Offer): number {
   const { commonTermMonths, maxTermMonths } = PRODUCT_RULES[product];
   return commonTermMonths.find((months) => months > termMonths) ?? maxTermMonths;
 }
@@ -81,9 +84,9 @@ export function listWhatIfScenarios(
   roundingIncrement: number,
 ): WhatIfScenario[] {
   const variations = [
-    addMonthlyExtra(offer, currentPlan),
-    changeTerm(offer, getShorterTerm(offer)),
-    changeTerm(offer, getLongerTerm(offer)),
+    createMonthlyExtraVariation(offer, currentPlan),
+    createTermVariation(offer, getShorterTermMonths(offer)),
+    createTermVariation(offer, getLongerTermMonths(offer)),
   ];
   return variations
     .filter((variation) => variation !== null)

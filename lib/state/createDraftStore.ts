@@ -3,7 +3,7 @@ import { createStore, type StoreApi } from 'zustand';
 import type { SimulationDraft } from '../form/simulationDraft';
 import type { Offer } from '../simulation/simulation';
 
-/** The work in progress: a draft while the form is open, and its offer while Result is. */
+/** Holds the most recently opened draft, and the unsaved offer that Result shows. */
 export type DraftState = Readonly<{
   draft: SimulationDraft | null;
   /** The calculated offer, until it is saved or discarded. */

@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from 'zustand';
 
 import { calculateLoan } from '../loan/calculateLoan';
 import type { Clock } from '../platform/types';
-import { sortByLastUpdate, type Offer, type Simulation } from '../simulation/simulation';
+import { sortSimulationsByUpdatedAt, type Offer, type Simulation } from '../simulation/simulation';
 import type { SimulationStorage } from '../storage/createSimulationStorage';
 
 /** A write changes the state only after it succeeds, and rejects otherwise. */
@@ -10,7 +10,7 @@ export type SimulationState = Readonly<{
   /** Most recently updated first. */
   simulations: readonly Simulation[];
   loadSimulations: () => Promise<void>;
-  saveOffer: (offer: Offer, usuryCapAE: number) => Promise<void>;
+  writeOffer: (offer: Offer, usuryCapAE: number) => Promise<void>;
   removeSimulation: (id: string) => Promise<void>;
   restoreSimulation: (simulation: Simulation) => Promise<void>;
 }>;
@@ -23,7 +23,7 @@ function upsertSimulation(
   simulations: readonly Simulation[],
   simulation: Simulation,
 ): Simulation[] {
-  return sortByLastUpdate([simulation, ...omitSimulation(simulations, simulation.id)]);
+  return sortSimulationsByUpdatedAt([simulation, ...omitSimulation(simulations, simulation.id)]);
 }
 
 export function createSimulationStore(
@@ -37,7 +37,7 @@ export function createSimulationStore(
       set({ simulations: await storage.list() });
     },
 
-    async saveOffer(offer, usuryCapAE) {
+    async writeOffer(offer, usuryCapAE) {
       // An empty list may be a read that failed at launch, so read it again.
       if (get().simulations.length === 0) await get().loadSimulations();
 

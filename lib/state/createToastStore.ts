@@ -16,7 +16,7 @@ export type ToastState = Readonly<{
   toasts: readonly Toast[];
   addToast: (toast: Toast) => void;
   /** Reports the outcome of an action, in place of the previous outcome. */
-  reportStatus: (kind: 'success' | 'error', message: string) => void;
+  addStatusToast: (kind: 'success' | 'error', message: string) => void;
   removeToast: (key: string) => void;
 }>;
 
@@ -35,7 +35,7 @@ export function createToastStore(): StoreApi<ToastState> {
       timersByKey.set(toast.key, timer);
     },
 
-    reportStatus(kind, message) {
+    addStatusToast(kind, message) {
       get().addToast({ key: 'status', kind, message, timeoutMs: STATUS_TIMEOUTS_MS[kind] });
     },
 

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { createStoredDocument } from './createStoredDocument';
 import { simulationSchema } from './schemas';
 import type { KeyValueStore } from '../platform/types';
-import { sortByLastUpdate, type Simulation } from '../simulation/simulation';
+import { sortSimulationsByUpdatedAt, type Simulation } from '../simulation/simulation';
 
 /** Android's AsyncStorage writes a value above about 2 MB, and then cannot read it. */
 const MAX_BYTE_COUNT = 1_800_000;
@@ -37,7 +37,7 @@ export function createSimulationStorage(store: KeyValueStore): SimulationStorage
 
   async function listSimulations(): Promise<Simulation[]> {
     const records = await storedRecords.readData();
-    return sortByLastUpdate(
+    return sortSimulationsByUpdatedAt(
       records.flatMap((record) => simulationSchema.safeParse(record).data ?? []),
     );
   }

@@ -23,19 +23,19 @@ export type AppStorage = SimulationStorage & {
   saveSettings(changes: Partial<Settings>): Promise<void>;
 };
 
-type Entries = Record<string, unknown>;
+type StoredEntries = Record<string, unknown>;
 
 const ENTRIES_DEFINITION = { dataSchema: z.record(z.unknown()), emptyData: {} };
 
-function resolveMarketRule(entries: Entries, code: MarketCode): MarketRule {
+function resolveMarketRule(entries: StoredEntries, code: MarketCode): MarketRule {
   const storedRule = marketRuleSchema.safeParse(entries[code]).data;
   const isUsable = storedRule?.code === code && !isSupersededByBundledRule(storedRule);
   return isUsable ? storedRule : BUNDLED_MARKET_RULES[code];
 }
 
 /** An entry that fails validation is kept as it is. */
-function mergeBundledRules(entries: Entries): Entries {
-  const mergedEntries: Entries = { ...BUNDLED_MARKET_RULES, ...entries };
+function mergeBundledRules(entries: StoredEntries): StoredEntries {
+  const mergedEntries: StoredEntries = { ...BUNDLED_MARKET_RULES, ...entries };
   for (const code of MARKET_CODES) {
     const isValid = marketRuleSchema.safeParse(entries[code]).success;
     if (isValid) mergedEntries[code] = resolveMarketRule(entries, code);
@@ -44,11 +44,11 @@ function mergeBundledRules(entries: Entries): Entries {
 }
 
 export function createStorage(store: KeyValueStore): AppStorage {
-  const storedRules = createStoredDocument<Entries>(store, {
+  const storedRules = createStoredDocument<StoredEntries>(store, {
     key: 'marketRules',
     ...ENTRIES_DEFINITION,
   });
-  const storedSettings = createStoredDocument<Entries>(store, {
+  const storedSettings = createStoredDocument<StoredEntries>(store, {
     key: 'settings',
     ...ENTRIES_DEFINITION,
   });

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { isPercentKind } from '../loan/fees';
 import {
-  MAX_AMOUNT,
+  MAX_AMOUNT_MINOR_UNITS,
   MAX_EXTRA_PAYMENT_COUNT,
   MAX_FEE_COUNT,
   MAX_FEE_PERCENT,
@@ -23,7 +23,7 @@ import { DEFAULT_SETTINGS, LANGUAGE_SETTINGS, THEME_SETTINGS } from '../settings
 import { PRODUCTS } from '../simulation/products';
 import { MAX_NAME_LENGTH, type Simulation } from '../simulation/simulation';
 
-const amountSchema = z.number().int().min(0).max(MAX_AMOUNT);
+const amountSchema = z.number().int().min(0).max(MAX_AMOUNT_MINOR_UNITS);
 const monthSchema = z.number().int().min(1).max(MAX_TERM_MONTHS);
 const rateSchema = z.object({ rateType: z.enum(RATE_TYPES), rateValue: z.number().min(0) });
 
@@ -36,7 +36,7 @@ const feeSchema = z
     id: z.string(),
     kind: z.enum(FEE_KINDS),
     label: z.string().max(MAX_NAME_LENGTH),
-    value: z.number().min(0).max(MAX_AMOUNT),
+    value: z.number().min(0).max(MAX_AMOUNT_MINOR_UNITS),
     fromMonth: z.number().int().min(0).max(MAX_TERM_MONTHS),
     toMonth: monthSchema.nullable(),
     minimumAmount: amountSchema.nullable(),

@@ -1,3 +1,4 @@
+// "check N" is acceptance check N of the product specification.
 // Expected figures were computed from the formulas in docs/calculations.md with 80-digit decimals.
 
 import { screen } from '@testing-library/react-native';

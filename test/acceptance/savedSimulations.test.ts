@@ -1,3 +1,5 @@
+// "check N" is acceptance check N of the product specification.
+
 import { screen } from '@testing-library/react-native';
 
 import { buildSimulation } from '../../dev/builders';
@@ -31,7 +33,7 @@ describe('a fresh install', () => {
 });
 
 describe('a saved simulation that is renamed and updated', () => {
-  async function saveAndRename() {
+  async function saveAndRenameSimulation() {
     const app = await renderApp();
     await enterPersonalLoan();
     await pressButton('Calculate');
@@ -45,7 +47,7 @@ describe('a saved simulation that is renamed and updated', () => {
   }
 
   it('check 9: is one History entry with the new name', async () => {
-    await saveAndRename();
+    await saveAndRenameSimulation();
 
     await pressButton('Back');
     await openTab('History');
@@ -55,7 +57,7 @@ describe('a saved simulation that is renamed and updated', () => {
   });
 
   it('check 9: has a newer updatedAt and the same createdAt', async () => {
-    const { original, stored } = await saveAndRename();
+    const { original, stored } = await saveAndRenameSimulation();
 
     expect(Date.parse(stored[0].updatedAt)).toBeGreaterThan(Date.parse(original.updatedAt));
     expect(stored[0].createdAt).toBe(original.createdAt);

@@ -7,7 +7,7 @@ import { serializeStoredData, type StoredData } from '../fixtures/storedData';
 import { createNamePattern } from '../support/createNamePattern';
 
 const DRAG_STEP_COUNT = 12;
-const FLING_TIMEOUT_MS = 200;
+const RELEASE_DELAY_MS = 200;
 
 type Role = Parameters<Page['getByRole']>[0];
 
@@ -37,7 +37,7 @@ export class PreviewDriver {
     await this.page.clock.setSystemTime(isoTime);
   }
 
-  /** Finds the topmost control whose accessible name starts with `name`. */
+  /** Returns the last control whose accessible name matches `createNamePattern(name)`. */
   getControl(role: Role, name: string) {
     return this.page.getByRole(role, { name: createNamePattern(name) }).last();
   }
@@ -88,7 +88,7 @@ export class PreviewDriver {
   }
 
   /** Drags a finger across `target`, between two fractions of its width. */
-  async dragAcross(target: Locator, startFraction: number, endFraction: number) {
+  async dragAcrossElement(target: Locator, startFraction: number, endFraction: number) {
     await target.scrollIntoViewIfNeeded();
     const box = await target.evaluate((element) => element.getBoundingClientRect());
     const session = await this.page.context().newCDPSession(this.page);
@@ -100,12 +100,12 @@ export class PreviewDriver {
       });
     }
     // Lifting a moving finger starts a fling, and Chromium spends the next tap on stopping it.
-    await this.page.waitForTimeout(FLING_TIMEOUT_MS);
+    await this.page.waitForTimeout(RELEASE_DELAY_MS);
     await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
   }
 
   async swipeSimulation(name: string) {
-    await this.dragAcross(this.getControl('button', name), 0.8, 0.4);
+    await this.dragAcrossElement(this.getControl('button', name), 0.8, 0.4);
   }
 
   async deleteSimulation(name: string) {

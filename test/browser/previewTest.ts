@@ -8,10 +8,9 @@ export const test = baseTest.extend<{ app: PreviewDriver }>({
   app: async ({ page, context, locale, baseURL }, runTest) => {
     const errorMessages: string[] = [];
     const externalUrls: string[] = [];
-    context.on(
-      'console',
-      (message) => message.type() === 'error' && errorMessages.push(message.text()),
-    );
+    context.on('console', (message) => {
+      if (message.type() === 'error') errorMessages.push(message.text());
+    });
     context.on('weberror', (webError) => errorMessages.push(webError.error().message));
     context.on('request', (request) => {
       const isOwnFile =

@@ -74,7 +74,7 @@ test('creates, saves, reloads, edits, compares, deletes, undoes, exports and tra
 test('moves the marker of the balance line with a drag', async ({ app, page }) => {
   await app.openApp('/result?id=car-bank', { simulations: buildSampleSimulations(new Date()) });
 
-  await app.dragAcross(app.getControl('slider', 'Balance by month'), 0.3, 1);
+  await app.dragAcrossElement(app.getControl('slider', 'Balance by month'), 0.3, 1);
 
   await expect(page.getByText('Balance in month 48')).toBeVisible();
 });

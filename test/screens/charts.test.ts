@@ -38,25 +38,23 @@ describe('the balance line', () => {
 
   it.each([
     {
-      work: 'the engine',
       modulePath: '../../lib/loan/buildSchedule',
       functionName: 'buildSchedule',
     },
     {
-      work: 'the totals card',
       modulePath: '../../lib/descriptions/describePayment',
       functionName: 'describeHeadline',
     },
     {
-      work: 'the cost ring',
       modulePath: '../../lib/descriptions/listCostSegments',
       functionName: 'listCostSegments',
     },
-  ])('does not run $work during a drag', ({ modulePath, functionName }) => {
+  ])('does not call $functionName during a drag', ({ modulePath, functionName }) => {
     const spy = jest.spyOn(jest.requireActual(modulePath), functionName);
 
     dragBalanceChartTo(0);
 
+    expect(screen.getByText('Starting balance · Jan 2027')).toBeVisible();
     expect(spy).not.toHaveBeenCalled();
   });
 });

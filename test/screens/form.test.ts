@@ -47,11 +47,16 @@ describe('the form of a personal loan', () => {
     ['Interest rate', '201', 'Enter a rate from 0 to 200.00% AE.'],
     ['Term', '121', 'Enter a whole number of months from 1 to 120.'],
     ['Name', 'x'.repeat(61), 'Enter a name of 1 to 60 characters.'],
-  ])('keeps %s as %j, and says what is allowed', (label, text, expectedMessage) => {
+  ])('says what is allowed when %s is %j', (label, text, expectedMessage) => {
     fillField(label, text);
 
     expect(screen.getByText(expectedMessage)).toBeVisible();
-    expect(getField(label)).toHaveDisplayValue(text);
+  });
+
+  it('keeps invalid text as typed', () => {
+    fillField('Loan amount', '20 mil');
+
+    expect(getField('Loan amount')).toHaveDisplayValue('20 mil');
   });
 
   it('gives the cap in the rate type that was entered', async () => {

@@ -5,11 +5,16 @@ import { OUTDATED_CAP_TIME } from '../fixtures/time';
 import { renderApp } from '../support/renderApp';
 import { pressButton, selectFromSheet } from '../support/userActions';
 
-it('starts in Colombia, in the language of the device', async () => {
+it('starts in Colombia', async () => {
+  await renderApp({ deviceLanguage: 'en' });
+
+  expect(screen.getByText('Colombia · COP')).toBeVisible();
+});
+
+it('starts in the language of the device', async () => {
   await renderApp({ deviceLanguage: 'es' });
 
   expect(screen.getByRole('heading', { name: 'Inicio' })).toBeVisible();
-  expect(screen.getByText('Colombia · COP')).toBeVisible();
 });
 
 it('lists three of four simulations', async () => {

@@ -10,12 +10,7 @@ import {
   pressButtonTwice,
   selectFromSheet,
 } from '../support/userActions';
-import {
-  compareSimulations,
-  deleteSimulation,
-  enterPersonalLoan,
-  openForm,
-} from '../support/userFlows';
+import { deleteSimulation, enterPersonalLoan, openForm } from '../support/userFlows';
 
 /** Opens `path` above the current screen, as a deep link does, and returns after `operateScreen`. */
 async function visitByDeepLink(path: string, operateScreen: () => Promise<void>) {
@@ -144,9 +139,11 @@ it('asks for another simulation when one of two compared is deleted', async () =
     url: '/history',
     simulations: [buildSimulation({ name: 'A' }), buildSimulation({ name: 'B' })],
   });
-  await compareSimulations('A', 'B');
+  for (const name of ['A', 'Add to comparison', 'Back', 'B', 'Add to comparison']) {
+    await pressButton(name);
+  }
 
-  await visitByDeepLink('/history', () => pressButton('Cancel').then(() => deleteSimulation('A')));
+  await visitByDeepLink('/history', () => deleteSimulation('A'));
 
   expect(screen.getByText('Choose at least two simulations')).toBeVisible();
 });

@@ -94,17 +94,27 @@ describe('Export PDF', () => {
 
     await pressButton('Export PDF');
 
-    expect(pdfPrinter.printToFile.mock.calls[0][0]).not.toMatch(/<i>|<img/);
+    const [html] = pdfPrinter.printToFile.mock.calls[0];
+    expect(html).toContain('&#60;i&#62;Tom &#38; Jerry');
+    expect(html).toContain('&#60;img src=x&#62;');
+    expect(html).not.toMatch(/<i>|<img/);
   });
 });
 
 describe('Add to comparison', () => {
-  it('saves first, and says so', async () => {
+  it('saves first', async () => {
     const { storage } = await calculateNewLoan();
 
     await pressButton('Add to comparison');
 
     expect(await storage.list()).toHaveLength(1);
+  });
+
+  it('says that it saved', async () => {
+    await calculateNewLoan();
+
+    await pressButton('Add to comparison');
+
     expect(screen.getByRole('alert', { name: /^Saved and added to the comparison/ })).toBeVisible();
   });
 

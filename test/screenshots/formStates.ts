@@ -22,7 +22,7 @@ async function enterQuote(app: PreviewDriver, installment: string) {
 export const FORM_STATES: Record<string, ScreenState> = {
   picker: { path: '/product-picker' },
   'form-empty': { enterState: (app) => app.openForm('PERSONAL_LOAN') },
-  'form-usury': { isLong: true, enterState: (app) => enterLoan(app, '35') },
+  'form-usury': { capturesFullHeight: true, enterState: (app) => enterLoan(app, '35') },
   'form-single-payment': {
     async enterState(app) {
       await app.openForm('SINGLE_CARD');

@@ -32,9 +32,9 @@ async function openTable(app: PreviewDriver) {
 const LARGEST_STATE: ScreenState = { path: '/result?id=largest', storedData: LARGEST_DATA };
 
 export const RESULT_STATES: Record<string, ScreenState> = {
-  result: { ...createSampleState('car-bank'), isLong: true },
-  'result-360-rows': { ...createSampleState('first-home'), isLong: true },
-  'result-largest': { ...LARGEST_STATE, isLong: true },
+  result: { ...createSampleState('car-bank'), capturesFullHeight: true },
+  'result-360-rows': { ...createSampleState('first-home'), capturesFullHeight: true },
+  'result-largest': { ...LARGEST_STATE, capturesFullHeight: true },
   'result-one-row': { ...createSampleState('groceries'), enterState: openTable },
   'result-equal-principal': createSampleState('television'),
   'result-usury-outdated': { ...createSampleState('car-fintech'), time: OUTDATED_CAP_TIME },

@@ -10,7 +10,7 @@ export type ScreenState = {
   storedData?: StoredData;
   time?: string;
   /** Also captures the whole scrolling content. */
-  isLong?: boolean;
+  capturesFullHeight?: boolean;
   enterState?: (app: PreviewDriver) => Promise<unknown>;
 };
 

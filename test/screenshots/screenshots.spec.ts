@@ -7,7 +7,7 @@ import { test } from '../browser/previewTest';
 import { CURRENT_TIME } from '../fixtures/time';
 
 const OUTPUT_DIRECTORY = 'artifacts/screenshots';
-const ANIMATION_TIMEOUT_MS = 800;
+const ANIMATION_DELAY_MS = 800;
 
 const DEVICES = [
   { viewport: { width: 390, height: 844 }, insets: { top: 47, bottom: 34 } },
@@ -20,7 +20,7 @@ const VARIANTS = DEVICES.flatMap((device) =>
 );
 
 async function captureScreen(page: Page, path: string) {
-  await page.waitForTimeout(ANIMATION_TIMEOUT_MS);
+  await page.waitForTimeout(ANIMATION_DELAY_MS);
   await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${path}.png` });
 }
 
@@ -53,7 +53,7 @@ for (const { viewport, insets, locale, theme } of VARIANTS) {
         await state.enterState?.(app);
         await captureScreen(page, `${variantName}/${stateName}`);
 
-        if (!state.isLong) return;
+        if (!state.capturesFullHeight) return;
         const overflowHeight = await page.evaluate(measureScrollOverflow);
         await page.setViewportSize({ ...viewport, height: viewport.height + overflowHeight });
         await captureScreen(page, `${variantName}/long/${stateName}`);

@@ -36,18 +36,18 @@ export const TAB_STATES: Record<string, ScreenState> = {
   },
   'compare-three': {
     ...HISTORY_STATE,
-    isLong: true,
+    capturesFullHeight: true,
     enterState: (app) => app.compareSimulations(CAR_NAMES),
   },
   'compare-mixed-currencies': {
     ...HISTORY_STATE,
-    isLong: true,
+    capturesFullHeight: true,
     enterState: (app) => app.compareSimulations(['First home', 'Apartamento']),
   },
   'compare-largest': {
     path: '/history',
     storedData: LARGEST_DATA,
-    isLong: true,
+    capturesFullHeight: true,
     enterState: (app) => app.compareSimulations([LONGEST_NAME, 'Oferta B', 'Offer C']),
   },
   'compare-too-few': { path: '/compare' },

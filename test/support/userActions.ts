@@ -3,13 +3,13 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createNamePattern } from './createNamePattern';
 
 /** Long enough for a storage write, a navigation or a sheet to take effect. */
-const SETTLE_TIMEOUT_MS = 50;
+const SETTLE_DELAY_MS = 50;
 
-export async function advanceTime(durationMs = SETTLE_TIMEOUT_MS) {
+export async function advanceTime(durationMs = SETTLE_DELAY_MS) {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
-/** Finds the topmost control whose accessible name starts with `name`. */
+/** Returns the last control whose accessible name matches `createNamePattern(name)`. */
 export function getControl(role: string, name: string | RegExp) {
   const controls = screen.getAllByRole(role, {
     name: typeof name === 'string' ? createNamePattern(name) : name,

@@ -110,11 +110,11 @@ it.each(buildSampleSimulations(new Date(0)))(
   (simulation) => {
     const offer = validateDraft(createDraftFromOffer(simulation, LOCALIZERS.es)).value;
 
-    expect({
+    expect(offer).toEqual({
       ...simulation,
       createdAt: undefined,
       updatedAt: undefined,
       resultSummary: undefined,
-    }).toEqual(offer);
+    });
   },
 );

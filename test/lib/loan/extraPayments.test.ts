@@ -56,12 +56,12 @@ it('charges 36.085 dollars of interest on 1,000 at 1 % MN with 300 extra in mont
   expect(summary.totalInterest).toBeCloseTo(3608.5, 1);
 });
 
-it('adds no row for a floating-point residue', () => {
+it.each([12, 88])('adds no row for a floating-point residue over %d months', (termMonths) => {
   const extraPayments = [buildExtraPayment({ month: 1, amount: 500_000_00 })];
 
-  expect(calculateOffer({ amount: 1_000_000_00, rateValue: 0, extraPayments }).rows).toHaveLength(
-    6,
-  );
+  expect(
+    calculateOffer({ amount: 1_000_000_00, rateValue: 0, termMonths, extraPayments }).rows,
+  ).toHaveLength(termMonths / 2);
 });
 
 it('limits an extra payment to the balance', () => {

@@ -22,6 +22,12 @@ it('checks a rate change against the cap', () => {
   ).toBe(true);
 });
 
+it('ignores a base rate that is replaced in month 1', () => {
+  const rateChanges = [buildRateChange({ fromMonth: 1, rateValue: 24 })];
+
+  expect(calculateOffer({ rateValue: 90, rateChanges }, 29).summary.exceedsCap).toBe(false);
+});
+
 it('ignores a rate change after the payoff', () => {
   const events = {
     extraPayments: [buildExtraPayment()],

@@ -34,7 +34,7 @@ it('makes every cell a non-negative multiple of the increment', () => {
   assertForEveryPlan(({ rows }, _, increment) => {
     const cells = rows.flatMap((row) => MONEY_COLUMNS.map((column) => row[column]));
 
-    expect(cells.filter((cell) => !Object.is(cell % increment, 0))).toEqual([]);
+    expect(cells.filter((cell) => cell < 0 || cell % increment !== 0)).toEqual([]);
   });
 });
 

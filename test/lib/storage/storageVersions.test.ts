@@ -3,12 +3,14 @@ import { createMemoryStore } from '../../fakes/createMemoryStore';
 import VERSION_1 from '../../fixtures/storageVersion1.json';
 
 // The fixture is what users' phones hold. A schema change adds a migration, and never edits it.
-it('opens everything that schemaVersion 1 stored', async () => {
-  const entries = Object.entries(VERSION_1).map(([key, value]) => [key, JSON.stringify(value)]);
+it.each([
+  ['simulations', 'list'],
+  ['marketRules', 'loadMarketRules'],
+  ['settings', 'loadSettings'],
+] as const)('opens the %s of schemaVersion 1', async (storageKey, methodName) => {
+  const storage = createStorage(
+    createMemoryStore({ [storageKey]: JSON.stringify(VERSION_1[storageKey]) }),
+  );
 
-  const storage = createStorage(createMemoryStore(Object.fromEntries(entries)));
-
-  expect(await storage.list()).toEqual(VERSION_1.simulations.data);
-  expect(await storage.loadMarketRules()).toEqual(VERSION_1.marketRules.data);
-  expect(await storage.loadSettings()).toEqual(VERSION_1.settings.data);
+  expect(await storage[methodName]()).toEqual(VERSION_1[storageKey].data);
 });

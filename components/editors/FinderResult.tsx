@@ -2,18 +2,18 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { MAX_FONT_SCALES, type ColorToken } from '../../constants/theme';
-import { joinSpokenParts } from '../../lib/i18n/joinTexts';
+import { joinAccessibilityLabel } from '../../lib/i18n/joinTexts';
 import { NumericText } from '../ui/NumericText';
 import { Caption } from '../ui/Typography';
 
 type Props = { label: string; value: string; color?: ColorToken };
 
 /** What a finder found. It sits in the footer, where the keyboard cannot hide it. */
-export function FinderAnswer({ label, value, color }: Props): ReactElement {
+export function FinderResult({ label, value, color }: Props): ReactElement {
   return (
     <View
       accessible
-      aria-label={joinSpokenParts(label, value)}
+      aria-label={joinAccessibilityLabel(label, value)}
       className="flex-row flex-wrap items-center justify-between gap-x-3 px-1 pb-3"
     >
       <Caption color="textSecondary" maxFontSizeMultiplier={MAX_FONT_SCALES.iconLabel}>

@@ -1,7 +1,6 @@
 import { html, type Markup } from './html';
-import { EVENT_ROW_HEIGHT_PX, TABLE_ROW_HEIGHT_PX, TABLE_TITLE_HEIGHT_PX } from './pageLayout';
-import type { Block, Table } from './paginateTables';
-import { describeEvent } from '../descriptions/describeEvent';
+import { TABLE_ROW_HEIGHT_PX, TABLE_TITLE_HEIGHT_PX } from './pageLayout';
+import type { MarkupBlock, PdfTable } from './paginateTables';
 import {
   describeLoanYear,
   listUsedMarkers,
@@ -10,43 +9,19 @@ import {
 } from '../descriptions/describeSchedule';
 import { joinDetails, joinPhrases } from '../i18n/joinTexts';
 import type { MarketLocalizer } from '../i18n/marketLocalizer';
-import type { EventListName } from '../loan/loanEvents';
+import { sumBy } from '../loan/arithmetic';
 import { listLoanYears, MONEY_COLUMNS } from '../loan/planBreakdown';
 import type { OfferAnalysis } from '../simulation/analyzeOffer';
-import type { Offer } from '../simulation/simulation';
 
 const MARKER_SYMBOLS: Record<RowMarker, string> = { rateChange: '*', extra: '+' };
-/** Seven longer amounts do not fit across the page at the regular font size. */
-const MAX_REGULAR_CELL_LENGTH = 13;
-
-export function buildEventTable(
-  offer: Offer,
-  listName: EventListName,
-  localizer: MarketLocalizer,
-): Table {
-  const rowGroups = offer[listName].map((event) => {
-    const { title, detail } = describeEvent(event, localizer);
-    const content = html`<tr>
-      <td><b>${title}</b></td>
-      <td>${detail}</td>
-    </tr>`;
-    return { content, heightPx: EVENT_ROW_HEIGHT_PX };
-  });
-  const caption = html`<caption>
-    ${localizer.getText(`form.${listName}.title`)}
-  </caption>`;
-  return {
-    className: 'events',
-    header: { content: caption, heightPx: TABLE_TITLE_HEIGHT_PX },
-    rowGroups,
-  };
-}
+/** The characters of amounts that fit across the page at the regular font size. */
+const MAX_REGULAR_ROW_LENGTH = 92;
 
 function renderCells(cells: readonly string[]): Markup[] {
   return cells.map((cell) => html`<td>${cell}</td>`);
 }
 
-function buildYearBlock({ lines, totalLabel, totalCells }: YearTable): Block {
+function buildYearBlock({ lines, totalLabel, totalCells }: YearTable): MarkupBlock {
   const rows = lines.map(({ period, date, markers, cells }) => {
     const periodText = joinPhrases(
       String(period),
@@ -68,7 +43,7 @@ function buildYearBlock({ lines, totalLabel, totalCells }: YearTable): Block {
   };
 }
 
-function buildScheduleHeader(legend: string, { getText }: MarketLocalizer): Block {
+function buildScheduleHeader(legend: string, { getText }: MarketLocalizer): MarkupBlock {
   const content = html`
     <caption>
       ${getText('pdf.title')}
@@ -85,20 +60,26 @@ function buildScheduleHeader(legend: string, { getText }: MarketLocalizer): Bloc
   return { content, heightPx: TABLE_TITLE_HEIGHT_PX + TABLE_ROW_HEIGHT_PX };
 }
 
+/** Sums the length of the longest cell of each amount column. */
+function getRowLength(years: readonly YearTable[]): number {
+  const rows = years.flatMap(({ lines, totalCells }) => [
+    totalCells,
+    ...lines.map((line) => line.cells),
+  ]);
+  return sumBy([...MONEY_COLUMNS.keys()], (index) =>
+    Math.max(...rows.map((cells) => cells[index].length)),
+  );
+}
+
 export function buildScheduleTable(
   { offer, plan }: OfferAnalysis,
   localizer: MarketLocalizer,
-): Table {
+): PdfTable {
   const { getText, formatExactMoney } = localizer;
   const years = listLoanYears(plan.rows).map((year) =>
     describeLoanYear(year, offer.rateChanges, localizer),
   );
   const lines = years.flatMap((year) => year.lines);
-  const cells = [
-    ...lines.flatMap((line) => line.cells),
-    ...years.flatMap((year) => year.totalCells),
-  ];
-  const isCompact = cells.some((cell) => cell.length > MAX_REGULAR_CELL_LENGTH);
   const legend = joinDetails(
     plan.totalUpfrontFees > 0 &&
       `${getText('table.upfrontFees')}: ${formatExactMoney(plan.totalUpfrontFees)}`,
@@ -108,7 +89,7 @@ export function buildScheduleTable(
     getText('table.amountsIn', { currency: offer.currency }),
   );
   return {
-    className: isCompact ? 'schedule compact' : 'schedule',
+    className: getRowLength(years) > MAX_REGULAR_ROW_LENGTH ? 'schedule compact' : 'schedule',
     header: buildScheduleHeader(legend, localizer),
     rowGroups: years.map(buildYearBlock),
   };

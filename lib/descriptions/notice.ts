@@ -1,0 +1,5 @@
+export type Notice = Readonly<{
+  tone: 'danger' | 'warning' | 'positive' | 'neutral';
+  title: string;
+  message?: string;
+}>;
