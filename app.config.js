@@ -40,6 +40,7 @@ module.exports = {
   },
   plugins: [
     ['expo-router', { sitemap: false }],
+    ['expo-navigation-bar', { enforceContrast: false }],
     ['expo-localization', { supportedLocales: ['es', 'en'] }],
     [
       'expo-splash-screen',

@@ -92,4 +92,5 @@ export const MAX_LABEL_FONT_SCALE = 1.5;
 
 export const SCREEN_GUTTER = 16;
 export const BACKDROP_OPACITY = 0.6;
+export const TOAST_SHADOW = '0 4px 16px rgba(0, 0, 0, 0.28)';
 export const ANIMATION_DURATIONS_MS = { press: 100, control: 200, chart: 320 } as const;

@@ -1,6 +1,6 @@
 import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useLocalizer } from '../../hooks/useLocalizer';
@@ -12,12 +12,18 @@ const TAB_DEFINITIONS = [
   { name: 'settings', labelKey: 'tabs.settings', icon: 'settings' },
 ] as const;
 
+/** VoiceOver has no tab trait: it announces the buttons of a tab bar as tabs. */
+const TAB_ROLES =
+  Platform.OS === 'ios'
+    ? ({ bar: 'tabbar', item: 'button' } as const)
+    : ({ bar: 'tablist', item: 'tab' } as const);
+
 function DockedTabBar({ state, navigation }: BottomTabBarProps): ReactElement {
   const { getText } = useLocalizer();
   const insets = useSafeAreaInsets();
   return (
     <View
-      role="tablist"
+      accessibilityRole={TAB_ROLES.bar}
       className="flex-row border-t border-border bg-background pt-1"
       style={{ paddingBottom: insets.bottom }}
     >
@@ -26,7 +32,7 @@ function DockedTabBar({ state, navigation }: BottomTabBarProps): ReactElement {
         return (
           <View key={name} className="flex-1">
             <BarButton
-              role="tab"
+              role={TAB_ROLES.item}
               aria-selected={isSelected}
               icon={isSelected ? icon : `${icon}-outline`}
               color={isSelected ? 'textPrimary' : 'textTertiary'}

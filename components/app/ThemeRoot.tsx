@@ -1,3 +1,4 @@
+import { NavigationBar } from 'expo-navigation-bar';
 import { StatusBar } from 'expo-status-bar';
 import { colorScheme as nativeColorScheme, vars } from 'nativewind';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
@@ -15,13 +16,15 @@ export function ThemeRoot({ children }: Props): ReactElement {
   const theme = useSettingsStore((state) => state.settings.theme);
   const deviceScheme = useColorScheme() === 'light' ? 'light' : 'dark';
   const colorScheme = theme === 'system' ? deviceScheme : theme;
+  const barContentStyle = colorScheme === 'dark' ? 'light' : 'dark';
 
   // The keyboard, the date dialog and the share sheet follow the native appearance.
   useEffect(() => nativeColorScheme.set(theme), [theme]);
 
   return (
     <ColorSchemeContext value={colorScheme}>
-      <StatusBar style={colorScheme === 'dark' ? 'light' : 'dark'} />
+      <StatusBar style={barContentStyle} />
+      <NavigationBar style={barContentStyle} />
       <View className="flex-1 overflow-hidden" style={CSS_VARIABLES[colorScheme]}>
         {children}
       </View>

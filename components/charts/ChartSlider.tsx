@@ -1,9 +1,9 @@
-import { selectionAsync } from 'expo-haptics';
 import type { ReactElement, ReactNode } from 'react';
 import { View, type AccessibilityActionEvent } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { clampValue } from '../../lib/loan/arithmetic';
+import { playSelectionHaptic } from '../../lib/platform/playSelectionHaptic';
 
 /** A drag that moves this far sideways first belongs to the chart; any other scrolls the screen. */
 const DRAG_THRESHOLD: [number, number] = [-8, 8];
@@ -35,7 +35,7 @@ export function ChartSlider({
 }: Props): ReactElement {
   function selectIndex(index: number): void {
     if (index === selectedIndex) return;
-    void selectionAsync();
+    playSelectionHaptic();
     onSelect(index);
   }
 
@@ -61,7 +61,8 @@ export function ChartSlider({
     <GestureDetector gesture={Gesture.Race(drag, tap)} touchAction="pan-y">
       <View
         accessible
-        role="slider"
+        // role="slider" gives VoiceOver no adjustable trait.
+        accessibilityRole="adjustable"
         aria-label={label}
         aria-valuetext={valueText}
         accessibilityActions={STEP_ACTIONS}

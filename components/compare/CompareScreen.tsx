@@ -8,7 +8,7 @@ import { useComparisonColumns } from './useComparisonColumns';
 import { useLocalizer } from '../../hooks/useLocalizer';
 import { useScreenRouter } from '../../hooks/useScreenRouter';
 import { useComparisonStore, useSimulationStore } from '../../hooks/useStores';
-import { createComparisonNotice } from '../../lib/descriptions/describeComparison';
+import { createComparisonNotice } from '../../lib/descriptions/createComparisonNotice';
 import { hasMixedCurrencies, MIN_COMPARISON_SIZE } from '../../lib/simulation/comparison';
 import { Banner } from '../ui/Banner';
 import { EmptyState } from '../ui/EmptyState';

@@ -29,6 +29,7 @@ export function QuoteFields({ form }: Props): ReactElement {
       <TermField form={form} label={getText('finders.paymentCount')} />
       <MoneyField
         label={getText('finders.quotedInstallment')}
+        hint={getText('finders.quotedInstallmentHint')}
         localizer={localizer}
         text={draft.paymentText}
         errorMessage={getErrorMessage('payment')}

@@ -28,6 +28,7 @@ export function RateFinder(): ReactElement {
     validateDraft: (draft) => findRate(draft, localizer.roundingIncrement),
   });
   const rate = form.value;
+  const isAboveCap = rate !== null && isRateAboveCap(rate, usuryCapAE);
   const isAboveLimit = rate !== null && isRateAboveCap(rate, MAX_RATE_AE);
   const maxRateText = formatRate(convertCap(MAX_RATE_AE, rateType));
 
@@ -41,13 +42,13 @@ export function RateFinder(): ReactElement {
     <EditorScreen
       form={form}
       title={getText('finders.rateTitle')}
-      submitLabel={getText(isAboveLimit ? 'common.done' : 'finders.useRate')}
+      submitLabel={getText(isAboveLimit ? 'finders.closeWithoutRate' : 'finders.useRate')}
       summary={
         rate && (
           <FinderResult
-            label={getText('finders.foundRate')}
+            label={getText(isAboveCap ? 'finders.foundUsuriousRate' : 'finders.foundRate')}
             value={formatRoundedRate(rate)}
-            color={isRateAboveCap(rate, usuryCapAE) ? 'danger' : 'textPrimary'}
+            color={isAboveCap ? 'danger' : 'textPrimary'}
           />
         )
       }

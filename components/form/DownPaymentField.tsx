@@ -1,4 +1,6 @@
 import { memo, type ReactElement } from 'react';
+import { Keyboard } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 
 import { CURRENCY_PREFIX, PERCENT_INPUT_PROPS } from './inputPresets';
 import { useMoneyInput } from './useMoneyInput';
@@ -6,6 +8,7 @@ import type { FormBinding } from '../../hooks/useEditorForm';
 import { useFieldValidation } from '../../hooks/useFieldValidation';
 import { useLocalizer } from '../../hooks/useLocalizer';
 import {
+  convertDownPaymentText,
   getLoanAmount,
   validateDownPayment,
   type DownPaymentDraft,
@@ -20,14 +23,11 @@ import { SegmentedControl } from '../ui/SegmentedControl';
 
 type UnitControlProps = {
   unit: DownPaymentUnit;
-  updateDraft: (changes: Partial<DownPaymentDraft>) => void;
+  onSelect: (unit: DownPaymentUnit) => void;
 };
 
 /** Memoized, because its field re-renders on every keystroke in the property value. */
-const UnitControl = memo(function UnitControl({
-  unit,
-  updateDraft,
-}: UnitControlProps): ReactElement {
+const UnitControl = memo(function UnitControl({ unit, onSelect }: UnitControlProps): ReactElement {
   const { getText } = useLocalizer();
   const unitOptions: Option<DownPaymentUnit>[] = [
     { value: 'AMOUNT', label: '$', accessibilityLabel: getText('form.downPaymentUnits.AMOUNT') },
@@ -38,7 +38,7 @@ const UnitControl = memo(function UnitControl({
       label={getText('form.downPaymentUnit')}
       options={unitOptions}
       selectedValue={unit}
-      onSelect={(downPaymentUnit) => updateDraft({ downPaymentUnit })}
+      onSelect={onSelect}
     />
   );
 });
@@ -58,6 +58,13 @@ export function DownPaymentField({
     ? { ...moneyInput.inputProps, ...PERCENT_INPUT_PROPS, value: draft.downPaymentText }
     : { ...moneyInput.inputProps, prefix: CURRENCY_PREFIX };
 
+  const selectUnit = useLatestCallback((downPaymentUnit: DownPaymentUnit) => {
+    if (downPaymentUnit === draft.downPaymentUnit) return;
+    // A focused input would keep showing the text of the previous unit.
+    Keyboard.dismiss();
+    updateDraft({ downPaymentUnit, downPaymentText: convertDownPaymentText(draft, localizer) });
+  });
+
   const downPayment = getValueOrNull(validateDownPayment(draft));
   const percentPreview = downPayment ? formatExactMoney(downPayment) : undefined;
   const loanAmount = getLoanAmount(draft);
@@ -75,7 +82,7 @@ export function DownPaymentField({
     >
       <Columns minWidths={[180, 100]}>
         <Input {...inputProps} label={label} validation={validation} />
-        <UnitControl unit={draft.downPaymentUnit} updateDraft={updateDraft} />
+        <UnitControl unit={draft.downPaymentUnit} onSelect={selectUnit} />
       </Columns>
     </Field>
   );

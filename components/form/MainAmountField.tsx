@@ -59,11 +59,14 @@ export function MainAmountField({ form, label, action }: Props): ReactElement {
           style={{ fontSize, lineHeight: INPUT_HEIGHT, width: fullSizeWidth * scale }}
         >
           {CURRENCY_SIGN}
+          {inputProps.value === '' && inputProps.placeholder}
         </Typography>
         <View className="self-stretch">
           <BaseInput
             {...inputProps}
             label={label}
+            // On Android a placeholder sends the caret of a centred input to the edge.
+            placeholder={undefined}
             validation={validation}
             allowFontScaling={false}
             style={{
@@ -74,6 +77,8 @@ export function MainAmountField({ form, label, action }: Props): ReactElement {
               height: INPUT_HEIGHT,
               paddingLeft: estimateTextWidth(CURRENCY_SIGN, FULL_SIZE_FONT) * scale,
               textAlign: 'center',
+              textAlignVertical: 'center',
+              includeFontPadding: false,
             }}
           />
         </View>

@@ -12,7 +12,7 @@ import { useAppContext } from '../../hooks/useAppContext';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useLocalizer } from '../../hooks/useLocalizer';
-import { useDraftStore } from '../../hooks/useStores';
+import { useDraftStore, useSimulationStore } from '../../hooks/useStores';
 import { validateDraft } from '../../lib/form/validateDraft';
 import type { Offer } from '../../lib/simulation/simulation';
 import { DiscardSheet } from '../ui/DiscardSheet';
@@ -23,6 +23,8 @@ import { Screen } from '../ui/Screen';
 export function SimulationFormScreen(): ReactElement {
   const { getText } = useLocalizer();
   const product = useDraftSlice((draft) => draft.product);
+  const draftId = useDraftSlice((draft) => draft.id);
+  const isSaved = useSimulationStore((state) => state.simulations.some(({ id }) => id === draftId));
   const draftStore = useAppContext().stores.draft;
   const openResult = useOpenResult();
   const discardGuard = useDiscardGuard(useDraftStore((state) => state.hasUnsavedInput));
@@ -49,7 +51,7 @@ export function SimulationFormScreen(): ReactElement {
         <NameAndDateFields />
         <OptionalSections />
       </FormLayout>
-      <DiscardSheet guard={discardGuard} />
+      <DiscardSheet guard={discardGuard} isNewSimulation={!isSaved} />
     </Screen>
   );
 }

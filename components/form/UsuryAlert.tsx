@@ -15,5 +15,5 @@ export function UsuryAlert({ rate, marketCode }: Props): ReactElement | null {
   const localizer = useLocalizer();
   const rule = useMarketRule(marketCode);
   if (!isRateAboveCap(rate, rule.usuryCapAE)) return null;
-  return <Banner notice={createUsuryNotice(rule, rate.rateType, localizer)} />;
+  return <Banner notice={createUsuryNotice(rule, rate, localizer)} />;
 }

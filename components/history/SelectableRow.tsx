@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { Keyboard } from 'react-native';
 
 import { useComparisonStore } from '../../hooks/useStores';
 import { MAX_COMPARISON_SIZE } from '../../lib/simulation/comparison';
@@ -22,7 +23,11 @@ export function SelectableRow({ simulation }: Props): ReactElement {
       simulation={simulation}
       leading={<SelectionMark isSelected={isSelected} />}
       hasHaptics
-      onPress={() => toggleId(simulation.id)}
+      onPress={() => {
+        // The search keyboard would cover the Compare button.
+        Keyboard.dismiss();
+        toggleId(simulation.id);
+      }}
     />
   );
 }

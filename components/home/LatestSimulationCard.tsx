@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { useMarketLocalizer } from '../../hooks/useLocalizer';
 import { useMarketRule } from '../../hooks/useMarketRule';
 import {
-  describeAddedFees,
+  describeAddedPayments,
   describePaymentFrequency,
 } from '../../lib/descriptions/describePayment';
 import { buildPaymentPlan } from '../../lib/loan/buildPaymentPlan';
@@ -30,7 +30,6 @@ export function LatestSimulationCard({ simulation }: Props): ReactElement {
     () => buildPaymentPlan(simulation, roundingIncrement),
     [simulation, roundingIncrement],
   );
-  const feeNote = describeAddedFees(plan, localizer);
 
   return (
     <Touchable onPress={() => openSimulation(simulation.id)}>
@@ -41,7 +40,11 @@ export function LatestSimulationCard({ simulation }: Props): ReactElement {
             <NumericText variant="hero">{formatMoney(plan.installment)}</NumericText>
             <Caption className="pb-1">{describePaymentFrequency(simulation, localizer)}</Caption>
           </View>
-          {feeNote !== null && <Caption color="textSecondary">{feeNote}</Caption>}
+          {describeAddedPayments(plan, localizer).map((note) => (
+            <Caption key={note} color="textSecondary">
+              {note}
+            </Caption>
+          ))}
           {findRateAboveCap(simulation, plan.finalTerm, usuryCapAE) && (
             <Caption color="danger">{getText('usury.rateAboveCap')}</Caption>
           )}

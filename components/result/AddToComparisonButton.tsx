@@ -1,47 +1,23 @@
 import type { ReactElement } from 'react';
 
-import type { SaveOffer } from './useSaveOffer';
+import { useAddToComparison, type AddToComparisonOptions } from './useAddToComparison';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { useLocalizer } from '../../hooks/useLocalizer';
-import { useScreenRouter } from '../../hooks/useScreenRouter';
-import { useComparisonStore, useToastStore } from '../../hooks/useStores';
-import { joinPhrases } from '../../lib/i18n/joinTexts';
-import { MAX_COMPARISON_SIZE } from '../../lib/simulation/comparison';
 import { SimulationRow } from '../simulation/SimulationRow';
-import { useSelectedSimulations } from '../simulation/useSelectedSimulations';
 import { BarButton } from '../ui/BarButton';
+import { Button } from '../ui/Button';
 import { RowGroup } from '../ui/RowGroup';
 import { Sheet } from '../ui/Sheet';
 
-type Props = { offerId: string; isSaved: boolean; saveOffer: SaveOffer };
-
-export function AddToComparisonButton({ offerId, isSaved, saveOffer }: Props): ReactElement {
+export function AddToComparisonButton(props: AddToComparisonOptions): ReactElement {
   const { getText } = useLocalizer();
-  const { pushRoute } = useScreenRouter();
-  const replaceSheet = useDisclosure();
-  const selectId = useComparisonStore((state) => state.selectId);
-  const deselectId = useComparisonStore((state) => state.deselectId);
-  const addStatusToast = useToastStore((state) => state.addStatusToast);
-  const otherSimulations = useSelectedSimulations().filter(({ id }) => id !== offerId);
+  const overwriteSheet = useDisclosure();
+  const { otherSimulations, replaceSheet, addOffer, addOfferAsCopy, replaceSimulation } =
+    useAddToComparison(props);
 
-  // Runs after the save; `isSaved` is the value from before it.
-  function addToComparison(): void {
-    if (otherSimulations.length === MAX_COMPARISON_SIZE) return replaceSheet.onOpen();
-
-    selectId(offerId);
-    if (otherSimulations.length === 0) {
-      const confirmation = getText(isSaved ? 'result.added' : 'result.savedAndAdded');
-      return addStatusToast('success', joinPhrases(confirmation, getText('result.addAnother')));
-    }
-    if (!isSaved) addStatusToast('success', getText('result.savedAndAdded'));
-    pushRoute('/compare');
-  }
-
-  function replaceSimulation(replacedId: string): void {
-    replaceSheet.onClose();
-    deselectId(replacedId);
-    selectId(offerId);
-    pushRoute('/compare');
+  function resolveOverwrite(runAction: () => void): void {
+    overwriteSheet.onClose();
+    runAction();
   }
 
   return (
@@ -50,8 +26,23 @@ export function AddToComparisonButton({ offerId, isSaved, saveOffer }: Props): R
         aria-label={getText('result.addToComparison')}
         icon="git-compare-outline"
         label={getText('result.compare')}
-        onPress={() => saveOffer(addToComparison)}
+        onPress={props.saveStatus === 'EDITED' ? overwriteSheet.onOpen : addOffer}
       />
+      <Sheet
+        disclosure={overwriteSheet}
+        title={getText('result.overwriteTitle')}
+        message={getText('result.overwriteMessage')}
+      >
+        <Button
+          label={getText('result.keepBoth')}
+          onPress={() => resolveOverwrite(addOfferAsCopy)}
+        />
+        <Button
+          label={getText('result.updateSaved')}
+          variant="secondary"
+          onPress={() => resolveOverwrite(addOffer)}
+        />
+      </Sheet>
       <Sheet
         disclosure={replaceSheet}
         title={getText('result.replaceTitle')}

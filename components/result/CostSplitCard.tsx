@@ -1,4 +1,3 @@
-import { selectionAsync } from 'expo-haptics';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
@@ -8,6 +7,7 @@ import type { AnalysisProps } from './types';
 import { MAX_FONT_SCALES } from '../../constants/theme';
 import { findSegmentIndex } from '../../lib/charts/ringGeometry';
 import { listCostSegments } from '../../lib/descriptions/listCostSegments';
+import { playSelectionHaptic } from '../../lib/platform/playSelectionHaptic';
 import { RingChart } from '../charts/RingChart';
 import { Card } from '../ui/Card';
 import { NumericText } from '../ui/NumericText';
@@ -22,7 +22,7 @@ export function CostSplitCard({ analysis: { plan }, localizer }: AnalysisProps):
   const selectedSegment = selectedIndex === null ? undefined : segments[selectedIndex];
 
   function toggleSegment(index: number | null): void {
-    void selectionAsync();
+    playSelectionHaptic();
     setSelectedIndex(index === selectedIndex ? null : index);
   }
 

@@ -43,7 +43,8 @@ export function OfferResult({ offer, saveStatus }: Props): ReactElement {
           <IconButton
             icon="copy-outline"
             label={getText('result.duplicate')}
-            onPress={() => saveOffer(duplicateOffer)}
+            // Unsaved edits go to the copy, and leave the stored original as it is.
+            onPress={saveStatus === 'NEW' ? () => saveOffer(duplicateOffer) : duplicateOffer}
           />
         }
       />
@@ -55,7 +56,7 @@ export function OfferResult({ offer, saveStatus }: Props): ReactElement {
         saveOffer={saveOffer}
         onEdit={editOffer}
       />
-      <DiscardSheet guard={discardGuard} />
+      <DiscardSheet guard={discardGuard} isNewSimulation={saveStatus === 'NEW'} />
     </Screen>
   );
 }

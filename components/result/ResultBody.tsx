@@ -60,9 +60,13 @@ export const ResultBody = memo(function ResultBody(props: AnalysisProps): ReactE
           onSelect={selectView}
         />
         {/* The key resets the selected month and year, which a new term may not have. */}
-        <View key={finalTerm}>
-          {/* Hidden charts stay mounted, so that they draw in only once. */}
-          <View className={clsx('gap-4', viewName !== 'charts' && 'hidden')}>
+        <View key={`${finalTerm}/${props.analysis.offer.termMonths}`}>
+          {/* Hidden charts keep their native views, so they keep their gestures and draw in once. */}
+          <View
+            aria-hidden={viewName !== 'charts'}
+            collapsable={false}
+            className={clsx('gap-4', viewName !== 'charts' && 'h-0 overflow-hidden')}
+          >
             {finalTerm > 1 && <BalanceCard {...props} />}
             <CostSplitCard {...props} />
             {finalTerm > MONTHS_PER_YEAR && <YearlyCostCard {...props} />}

@@ -37,8 +37,8 @@ export function ResultFooter({
           <BarButton icon="create-outline" label={getText('result.edit')} onPress={onEdit} />
           <ExportPdfButton analysis={analysis} localizer={localizer} />
           <AddToComparisonButton
-            offerId={analysis.offer.id}
-            isSaved={isSaved}
+            offer={analysis.offer}
+            saveStatus={saveStatus}
             saveOffer={saveOffer}
           />
         </View>

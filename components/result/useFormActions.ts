@@ -8,8 +8,7 @@ import {
   useToastStore,
 } from '../../hooks/useStores';
 import { createDraftFromOffer } from '../../lib/form/simulationDraft';
-import { createId } from '../../lib/simulation/createId';
-import { createUniqueName } from '../../lib/simulation/createUniqueName';
+import { createCopyIdentity } from '../../lib/simulation/createCopyIdentity';
 import type { Offer } from '../../lib/simulation/simulation';
 
 type FormActions = Readonly<{
@@ -24,25 +23,23 @@ export function useFormActions(offer: Offer, discardGuard: DiscardGuard): FormAc
   const { replaceRoute } = useScreenRouter();
   const simulations = useSimulationStore((state) => state.simulations);
   const openDraft = useDraftStore((state) => state.openDraft);
-  const startComparisonWith = useComparisonStore((state) => state.startComparisonWith);
+  const updateDraft = useDraftStore((state) => state.updateDraft);
+  const { selectedIds, replaceSelection } = useComparisonStore((state) => state);
   const addStatusToast = useToastStore((state) => state.addStatusToast);
 
-  function openForm(formOffer: Offer): void {
+  function editOffer(): void {
     discardGuard.disableGuard();
-    openDraft(createDraftFromOffer(formOffer, localizer));
+    openDraft(createDraftFromOffer(offer, localizer));
     replaceRoute('/simulation-form');
   }
 
-  return {
-    editOffer: () => openForm(offer),
-    duplicateOffer() {
-      startComparisonWith(offer.id);
-      openForm({
-        ...offer,
-        id: createId(),
-        name: createUniqueName(offer.name, [offer, ...simulations]),
-      });
-      addStatusToast('success', localizer.getText('result.duplicated'));
-    },
-  };
+  function duplicateOffer(): void {
+    editOffer();
+    updateDraft(createCopyIdentity(offer, [offer, ...simulations]));
+    // With the original selected, Compare on the copy opens at once.
+    if (!selectedIds.includes(offer.id)) replaceSelection([offer.id]);
+    addStatusToast('success', localizer.getText('result.duplicated'));
+  }
+
+  return { editOffer, duplicateOffer };
 }

@@ -7,6 +7,7 @@ import { useExclusiveTask } from '../../hooks/useExclusiveTask';
 import { useMarketLocalizer } from '../../hooks/useLocalizer';
 import { useMarketRule } from '../../hooks/useMarketRule';
 import { useSettingsStore, useToastStore } from '../../hooks/useStores';
+import { useToday } from '../../hooks/useToday';
 import { createDraftFromRule, validateCapDraft } from '../../lib/form/capDraft';
 import { joinDetails } from '../../lib/i18n/joinTexts';
 import { convertCap } from '../../lib/loan/rateCap';
@@ -28,6 +29,7 @@ export function CapEditor(): ReactElement {
   const rule = useMarketRule(marketCode);
   const localizer = useMarketLocalizer(marketCode);
   const { getText, formatRate } = localizer;
+  const today = useToday();
   const { runTask } = useExclusiveTask();
   const saveMarketRule = useSettingsStore((state) => state.saveMarketRule);
   const addStatusToast = useToastStore((state) => state.addStatusToast);
@@ -40,6 +42,12 @@ export function CapEditor(): ReactElement {
   const equivalents = capAE
     ? EQUIVALENT_RATE_TYPES.map((rateType) => formatRate(convertCap(capAE, rateType)))
     : [];
+
+  /** A new value takes today's date, unless the user has picked one. */
+  function updateCapText(capText: string): void {
+    const hasPickedDate = form.draft.capEffectiveDate !== rule.capEffectiveDate;
+    form.updateDraft(hasPickedDate ? { capText } : { capText, capEffectiveDate: today });
+  }
 
   function saveRule(updatedRule: MarketRule): void {
     runTask(async () => {
@@ -62,7 +70,7 @@ export function CapEditor(): ReactElement {
         value={form.draft.capText}
         hint={joinDetails(...equivalents)}
         errorMessage={form.getErrorMessage('cap')}
-        onChangeText={(capText) => form.updateDraft({ capText })}
+        onChangeText={updateCapText}
       />
       <DateField
         label={getText('settings.capDate')}

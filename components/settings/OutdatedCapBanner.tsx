@@ -4,7 +4,7 @@ import { useLocalizer } from '../../hooks/useLocalizer';
 import { useMarketRule } from '../../hooks/useMarketRule';
 import { useScreenRouter } from '../../hooks/useScreenRouter';
 import { useToday } from '../../hooks/useToday';
-import { createOutdatedCapNotice } from '../../lib/descriptions/capNotices';
+import { isCapOutdated } from '../../lib/market/marketRules';
 import type { MarketCode } from '../../lib/market/markets';
 import { Banner } from '../ui/Banner';
 
@@ -13,14 +13,13 @@ type Props = { marketCode: MarketCode };
 /** Opens the cap's editor. Renders nothing while the cap is recent. */
 export function OutdatedCapBanner({ marketCode }: Props): ReactElement | null {
   const { pushRoute } = useScreenRouter();
-  const localizer = useLocalizer();
+  const { getText } = useLocalizer();
   const rule = useMarketRule(marketCode);
   const today = useToday();
-  const notice = createOutdatedCapNotice(rule, today, localizer);
-  if (notice === null) return null;
+  if (!isCapOutdated(rule, today)) return null;
   return (
     <Banner
-      notice={notice}
+      notice={{ tone: 'warning', title: getText('usury.outdated') }}
       onPress={() => pushRoute({ pathname: '/cap-editor', params: { marketCode } })}
     />
   );

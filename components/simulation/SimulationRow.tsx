@@ -1,6 +1,6 @@
 import { clsx } from 'clsx';
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { PRODUCT_ICONS } from './productIcons';
 import { USURY_ICONS } from './usuryIcons';
@@ -18,6 +18,9 @@ import { NumericText } from '../ui/NumericText';
 import { Touchable, type TouchableProps } from '../ui/Touchable';
 import { Caption, Typography } from '../ui/Typography';
 
+/** In a narrower window, or with larger text, the figures need the icon's room. */
+const MIN_WIDTH_FOR_ICON = 350;
+
 type Props = TouchableProps & {
   simulation: Simulation;
   /** Replaces the product's icon. */
@@ -29,6 +32,8 @@ export function SimulationRow({ simulation, leading, ...touchableProps }: Props)
   const localizer = useMarketLocalizer(simulation.marketCode);
   const { getText, formatMoney, formatApr, roundingIncrement } = localizer;
   const { usuryCapAE } = useMarketRule(simulation.marketCode);
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < MIN_WIDTH_FOR_ICON;
   const { name, product, resultSummary } = simulation;
   const usuryStatus = getUsuryStatus(simulation, resultSummary, usuryCapAE);
   const usuryIcon = USURY_ICONS[usuryStatus];
@@ -51,9 +56,13 @@ export function SimulationRow({ simulation, leading, ...touchableProps }: Props)
           touchableProps.disabled && 'opacity-40',
         )}
       >
-        <View className="w-10 items-center">
-          {leading ?? <IconTile icon={PRODUCT_ICONS[product]} />}
-        </View>
+        {isNarrow ? (
+          leading
+        ) : (
+          <View className="w-10 items-center">
+            {leading ?? <IconTile icon={PRODUCT_ICONS[product]} />}
+          </View>
+        )}
         <View className="flex-1 gap-px">
           <LabeledValue label={<Typography variant="row">{name}</Typography>}>
             <NumericText variant="row" textAlign="right">

@@ -1,7 +1,11 @@
 import { useIsFocused } from 'expo-router';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+  KeyboardToolbar,
+} from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ErrorScrollContext, useErrorScroll } from './errorScroll';
@@ -37,11 +41,14 @@ export function FormLayout({ failedSubmitCount, footer, children }: Props): Reac
           bottomOffset={footerHeight - coveredPadding + CARET_BOTTOM_OFFSET}
           keyboardShouldPersistTaps="handled"
         >
-          <View ref={contentRef} collapsable={false} className="gap-5 px-4 pb-6 pt-2">
-            <HasFailedSubmitContext value={failedSubmitCount > 0}>
-              {children}
-            </HasFailedSubmitContext>
-          </View>
+          {/* The group keeps Previous and Next out of the screen under a modal. */}
+          <KeyboardToolbar.Group>
+            <View ref={contentRef} collapsable={false} className="gap-5 px-4 pb-6 pt-2">
+              <HasFailedSubmitContext value={failedSubmitCount > 0}>
+                {children}
+              </HasFailedSubmitContext>
+            </View>
+          </KeyboardToolbar.Group>
         </KeyboardAwareScrollView>
       </ScreenBody>
       <KeyboardStickyView

@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { KeyboardController, useKeyboardState } from 'react-native-keyboard-controller';
+import { KeyboardController } from 'react-native-keyboard-controller';
 
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 import { Typography } from './Typography';
+import { useIsKeyboardOpen } from '../../hooks/useIsKeyboardOpen';
 import { useLocalizer } from '../../hooks/useLocalizer';
 
 const FOCUS_BUTTONS = [
@@ -18,8 +19,8 @@ const FOCUS_BUTTONS = [
  */
 export function KeyboardControls(): ReactElement | null {
   const { getText } = useLocalizer();
-  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
-  if (!isKeyboardVisible) return null;
+  const isKeyboardOpen = useIsKeyboardOpen();
+  if (!isKeyboardOpen) return null;
 
   return (
     <View className="-mx-2 -mb-3 flex-row">

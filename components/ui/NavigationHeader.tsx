@@ -7,6 +7,8 @@ import { MAX_FONT_SCALES } from '../../constants/theme';
 import { useLocalizer } from '../../hooks/useLocalizer';
 import { useScreenRouter } from '../../hooks/useScreenRouter';
 
+const MAX_LARGE_TITLE_LENGTH = 36;
+
 type Props = { title: string; subtitle?: string; action?: ReactNode };
 
 export function NavigationHeader({ title, subtitle, action }: Props): ReactElement {
@@ -16,7 +18,12 @@ export function NavigationHeader({ title, subtitle, action }: Props): ReactEleme
     <View className="flex-row items-center gap-2 px-4 py-2">
       <IconButton icon="chevron-back" label={getText('common.back')} onPress={goBack} />
       <View className="flex-1">
-        <Typography role="heading" variant="barTitle" className="text-center">
+        <Typography
+          role="heading"
+          variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'captionStrong' : 'barTitle'}
+          maxFontSizeMultiplier={MAX_FONT_SCALES.barTitle}
+          className="text-center"
+        >
           {title}
         </Typography>
         {subtitle !== undefined && (

@@ -51,19 +51,22 @@ function MountedSheet({
   const { isOpen, onClose } = disclosure;
   const insets = useSafeAreaInsets();
   const modalRef = useRef<BottomSheetModal>(null);
+  const [hasAnimated, setHasAnimated] = useState(false);
   const setIsContentCovered = useContext(SetContentCoveredContext);
   useBackButton(isOpen, onClose);
 
   useEffect(() => {
-    if (!isOpen) {
-      modalRef.current?.dismiss();
-      return undefined;
-    }
+    if (!isOpen) return undefined;
     Keyboard.dismiss();
     modalRef.current?.present();
     setIsContentCovered(true);
     return () => setIsContentCovered(false);
   }, [isOpen, setIsContentCovered]);
+
+  // BottomSheetModal stalls when it is dismissed before its opening animation starts.
+  useEffect(() => {
+    if (!isOpen && hasAnimated) modalRef.current?.dismiss();
+  }, [isOpen, hasAnimated]);
 
   return (
     <BottomSheetModal
@@ -77,6 +80,7 @@ function MountedSheet({
       handleComponent={null}
       backgroundComponent={SheetSurface}
       backdropComponent={SheetBackdrop}
+      onAnimate={() => setHasAnimated(true)}
       onDismiss={onDismiss}
     >
       <BottomSheetScrollView onAccessibilityEscape={onClose}>

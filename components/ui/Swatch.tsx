@@ -7,7 +7,5 @@ import { usePalette } from '../../hooks/usePalette';
 type Props = { color: ColorToken };
 
 export function Swatch({ color }: Props): ReactElement {
-  return (
-    <View className="h-2.5 w-2.5 rounded-full" style={{ backgroundColor: usePalette()[color] }} />
-  );
+  return <View className="h-2 w-2 rounded-full" style={{ backgroundColor: usePalette()[color] }} />;
 }

@@ -1,11 +1,11 @@
-import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useEffect, type ReactElement } from 'react';
+import { Keyboard, View } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
 import { Typography } from './Typography';
-import { ANIMATION_DURATIONS_MS, type ColorToken } from '../../constants/theme';
+import { ANIMATION_DURATIONS_MS, TOAST_SHADOW, type ColorToken } from '../../constants/theme';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useToastStore } from '../../hooks/useStores';
 import { joinAccessibilityLabel } from '../../lib/i18n/joinTexts';
@@ -22,6 +22,8 @@ const TOAST_ICONS: Record<Toast['kind'], { name: IconName; color: ColorToken }> 
 function ToastItem({ toast: { key, kind, message, action } }: { toast: Toast }): ReactElement {
   const removeToast = useToastStore((state) => state.removeToast);
   useAnnouncement(joinAccessibilityLabel(message, action?.label));
+  // The keyboard would cover the toast.
+  useEffect(() => Keyboard.dismiss(), []);
 
   function runAction(): void {
     removeToast(key);
@@ -30,7 +32,10 @@ function ToastItem({ toast: { key, kind, message, action } }: { toast: Toast }):
 
   return (
     <Animated.View entering={ENTERING_ANIMATION}>
-      <View className="min-h-14 flex-row items-center gap-3 rounded-card border border-border bg-surfaceRaised px-4">
+      <View
+        className="min-h-14 flex-row items-center gap-3 rounded-card border border-border bg-surfaceRaised px-4"
+        style={{ boxShadow: TOAST_SHADOW }}
+      >
         <Icon {...TOAST_ICONS[kind]} />
         <Typography role="alert" variant="row" className="flex-1 py-3">
           {message}

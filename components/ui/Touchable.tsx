@@ -1,13 +1,15 @@
 import { clsx } from 'clsx';
-import { selectionAsync } from 'expo-haptics';
 import { useState, type ReactElement } from 'react';
 import { Pressable, type PressableProps } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 
 import { ANIMATION_DURATIONS_MS } from '../../constants/theme';
+import { playSelectionHaptic } from '../../lib/platform/playSelectionHaptic';
 
 const PRESSED_SCALE = 0.97;
 const PRESSED_OPACITY = 0.75;
+/** A scroll that starts on the control cancels the press within this delay. */
+const PRESS_DELAY_MS = 50;
 
 export type TouchableProps = Omit<
   PressableProps,
@@ -29,7 +31,7 @@ export function Touchable({
   const isMotionReduced = useReducedMotion();
 
   function handlePress(): void {
-    if (hasHaptics) void selectionAsync();
+    if (hasHaptics) playSelectionHaptic();
     onPress();
   }
 
@@ -44,6 +46,7 @@ export function Touchable({
     >
       <Pressable
         role="button"
+        unstable_pressDelay={PRESS_DELAY_MS}
         {...pressableProps}
         className={clsx('min-h-11 min-w-11', className)}
         onPress={handlePress}

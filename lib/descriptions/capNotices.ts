@@ -2,8 +2,8 @@ import type { Notice } from './notice';
 import { joinPhrases } from '../i18n/joinTexts';
 import type { Localizer } from '../i18n/localizer';
 import { convertCap, findRateAboveCap } from '../loan/rateCap';
-import type { IsoDate, RateType } from '../loan/types';
-import { isCapOutdated, type MarketRule } from '../market/marketRules';
+import type { Rate, RateChange, RateType } from '../loan/types';
+import { type MarketRule } from '../market/marketRules';
 import type { OfferAnalysis } from '../simulation/analyzeOffer';
 import { getUsuryStatus, isColombianMortgage } from '../simulation/usuryStatus';
 
@@ -14,16 +14,23 @@ function describeCap(rule: MarketRule, rateType: RateType, localizer: Localizer)
   });
 }
 
-/** `rateType` is the one that the user entered; the notice gives the cap in it. */
+/** Gives the cap in the type of `rate`, and names `rate` when it is a rate change. */
 export function createUsuryNotice(
   rule: MarketRule,
-  rateType: RateType,
+  rate: Rate | RateChange,
   localizer: Localizer,
 ): Notice {
   return {
     tone: 'danger',
     title: localizer.getText('usury.rateAboveCap'),
-    message: describeCap(rule, rateType, localizer),
+    message: joinPhrases(
+      'fromMonth' in rate &&
+        localizer.getText('usury.changedRate', {
+          month: rate.fromMonth,
+          rate: localizer.formatRate(rate),
+        }),
+      describeCap(rule, rate.rateType, localizer),
+    ),
   };
 }
 
@@ -34,7 +41,7 @@ export function listCapNotices(
 ): Notice[] {
   const { getText } = localizer;
   const rateAboveCap = findRateAboveCap(offer, plan.finalTerm, rule.usuryCapAE);
-  if (rateAboveCap) return [createUsuryNotice(rule, rateAboveCap.rateType, localizer)];
+  if (rateAboveCap) return [createUsuryNotice(rule, rateAboveCap, localizer)];
 
   const notices: Notice[] = [];
   if (getUsuryStatus(offer, plan, rule.usuryCapAE) === 'COST_ABOVE_CAP') {
@@ -55,12 +62,4 @@ export function listCapNotices(
     });
   }
   return notices;
-}
-
-export function createOutdatedCapNotice(
-  rule: MarketRule,
-  today: IsoDate,
-  { getText }: Localizer,
-): Notice | null {
-  return isCapOutdated(rule, today) ? { tone: 'warning', title: getText('usury.outdated') } : null;
 }

@@ -1,10 +1,8 @@
-import type { Notice } from './notice';
 import type { TextKey } from '../i18n/catalogue';
 import type { MarketLocalizer } from '../i18n/marketLocalizer';
 import {
   flagBestValues,
   hasMixedCurrencies,
-  summarizeComparison,
   type ComparedOffer,
   type RankedValue,
 } from '../simulation/comparison';
@@ -37,6 +35,12 @@ function buildMoneyRow(columns: readonly ComparisonColumn[], figure: MoneyFigure
 
 export function listFigureRows(columns: readonly ComparisonColumn[]): ComparisonRow[] {
   const hasFees = columns.some(({ plan }) => plan.totalFees > 0);
+  const hasExtras = columns.some(({ plan }) => plan.totalExtra > 0);
+  // Paying ahead is neither better nor worse, so extra payments are not ranked.
+  const extras = columns.map(({ plan, localizer }) => ({
+    value: null,
+    text: localizer.formatMoney(plan.totalExtra),
+  }));
   const terms = columns.map(({ plan, localizer }) => ({
     value: plan.finalTerm,
     text: localizer.getText('formats.monthCount', { count: plan.finalTerm }),
@@ -48,6 +52,7 @@ export function listFigureRows(columns: readonly ComparisonColumn[]): Comparison
   return [
     buildMoneyRow(columns, 'installment'),
     ...(hasFees ? [buildMoneyRow(columns, 'firstPayment')] : []),
+    ...(hasExtras ? [buildRow('figures.totalExtra', extras)] : []),
     buildRow('figures.term', terms),
     buildMoneyRow(columns, 'totalInterest'),
     buildMoneyRow(columns, 'totalFees'),
@@ -64,38 +69,4 @@ export function buildUsuryRow(columns: readonly ComparisonColumn[]): ComparisonR
     text: localizer.getText(`usury.statuses.${usuryStatus}`),
   }));
   return buildRow('usury.title', statuses);
-}
-
-export function createComparisonNotice(columns: readonly ComparisonColumn[]): Notice {
-  const { getText, formatMoney } = columns[0].localizer;
-  const summary = summarizeComparison(columns);
-  switch (summary.kind) {
-    case 'LOWEST_TOTAL':
-      return {
-        tone: 'positive',
-        title: getText('compare.lowestTotal', { name: summary.name }),
-        message: getText('compare.lowestTotalDetail', { amount: formatMoney(summary.savings) }),
-      };
-    case 'SPLIT':
-      return {
-        tone: 'positive',
-        title: getText('compare.split', { name: summary.lowestTotalName }),
-        message: getText('compare.splitDetail', {
-          amount: formatMoney(summary.savings),
-          name: summary.lowestAprName,
-        }),
-      };
-    case 'LOWEST_APR':
-      return {
-        tone: 'positive',
-        title: getText('compare.lowestApr', { name: summary.name }),
-        message: getText(`compare.reasons.${summary.reason}`),
-      };
-    case 'TIE':
-      return {
-        tone: 'neutral',
-        title: getText('compare.tie'),
-        message: getText('compare.tieDetail'),
-      };
-  }
 }

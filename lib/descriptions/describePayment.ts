@@ -1,7 +1,7 @@
+import { describeInstallmentChanges } from './describeInstallmentChanges';
 import { joinDetails } from '../i18n/joinTexts';
 import type { Localizer } from '../i18n/localizer';
 import type { MarketLocalizer } from '../i18n/marketLocalizer';
-import { sumBy } from '../loan/arithmetic';
 import type { PaymentPlan } from '../loan/buildPaymentPlan';
 import { getMonthlyExtra, getUnfinancedFeeTotal } from '../loan/planBreakdown';
 import type { LoanTerms } from '../loan/types';
@@ -25,7 +25,7 @@ export function describePaymentFrequency(terms: LoanTerms, { getText }: Localize
 }
 
 /** Says what fees add to the installment; null when they add nothing. */
-export function describeAddedFees(
+function describeAddedFees(
   plan: PaymentPlan,
   { getText, formatMoney }: MarketLocalizer,
 ): string | null {
@@ -38,34 +38,24 @@ export function describeAddedFees(
   return getText(textKey, { amount: formatMoney(plan.firstPayment) });
 }
 
-function describeInstallmentChange(
-  { offer, plan, installmentChangeRow }: OfferAnalysis,
-  { getText, formatMoney }: MarketLocalizer,
-): string | null {
-  if (installmentChangeRow) {
-    const { installment, period } = installmentChangeRow;
-    return getText('payment.changes', { amount: formatMoney(installment), month: period });
-  }
-  const { installment, period } = plan.rows[plan.finalTerm - 1];
-  const isFalling =
-    offer.amortizationSystem === 'CONSTANT_PRINCIPAL' && installment < plan.installment;
-  return isFalling
-    ? getText('payment.falls', { amount: formatMoney(installment), month: period })
-    : null;
-}
-
 function describeAddedExtras(
   plan: PaymentPlan,
   { getText, formatMoney }: MarketLocalizer,
 ): string | null {
-  const totalExtra = sumBy(plan.rows, (row) => row.extra);
-  if (totalExtra === 0) return null;
+  if (plan.totalExtra === 0) return null;
 
   const monthlyExtra = getMonthlyExtra(plan);
   const isOnlyMonthly = monthlyExtra > 0 && plan.rows.every((row) => row.extra <= monthlyExtra);
   return isOnlyMonthly
     ? getText('payment.plusMonthlyExtra', { amount: formatMoney(monthlyExtra) })
-    : getText('payment.plusExtras', { amount: formatMoney(totalExtra) });
+    : getText('payment.plusExtras', { amount: formatMoney(plan.totalExtra) });
+}
+
+/** Says what is paid on top of the installment. */
+export function describeAddedPayments(plan: PaymentPlan, localizer: MarketLocalizer): string[] {
+  return [describeAddedFees(plan, localizer), describeAddedExtras(plan, localizer)].filter(
+    (note) => note !== null,
+  );
 }
 
 export function describeHeadline(analysis: OfferAnalysis, localizer: MarketLocalizer): Headline {
@@ -84,14 +74,15 @@ export function describeHeadline(analysis: OfferAnalysis, localizer: MarketLocal
   const labelKey = isInstallmentFixed(offer)
     ? 'result.monthlyInstallment'
     : 'result.firstInstallment';
-  const notes = [
-    describeAddedFees(plan, localizer),
-    describeInstallmentChange(analysis, localizer),
-    describeAddedExtras(plan, localizer),
-  ];
   return {
-    label: joinDetails(getText(labelKey), formatTerm(plan.finalTerm)),
+    label:
+      offer.termMonths === 1
+        ? getText('result.onlyInstallment')
+        : joinDetails(getText(labelKey), formatTerm(plan.finalTerm)),
     amount: formatMoney(plan.installment),
-    notes: notes.filter((note) => note !== null),
+    notes: [
+      ...describeAddedPayments(plan, localizer),
+      ...describeInstallmentChanges(analysis, localizer),
+    ],
   };
 }

@@ -2,8 +2,12 @@ import { getValueOrNull, isFieldError, type FieldResult } from './fieldResult';
 import { isBlankText, validateAmount, validateOptionalAmount } from './fieldValidators';
 import { parsePercent } from './parsePercent';
 import type { SimulationDraft } from './simulationDraft';
-import { CASH_UNITS, roundToIncrement } from '../loan/money';
+import type { Localizer } from '../i18n/localizer';
+import { roundToDecimals } from '../loan/arithmetic';
+import { CASH_UNITS, MINOR_UNITS_PER_MAJOR_UNIT, roundToIncrement } from '../loan/money';
 import { getMarketCurrency } from '../market/marketRules';
+
+const CONVERTED_PERCENT_DECIMAL_COUNT = 8;
 
 export type DownPaymentDraft = Pick<
   SimulationDraft,
@@ -51,4 +55,19 @@ export function addDownPayment(draft: DownPaymentDraft, loanAmount: number): num
   const downPayment = getValueOrNull(parseDownPayment(draft)) ?? 0;
   if (draft.downPaymentUnit === 'AMOUNT') return loanAmount + downPayment;
   return roundToIncrement(loanAmount / (1 - downPayment / 100), getCashUnit(draft));
+}
+
+/**
+ * Returns the text of the same down payment in the other unit. An amount below 100 is kept as
+ * typed: it is a percentage entered before its unit was chosen.
+ */
+export function convertDownPaymentText(draft: DownPaymentDraft, localizer: Localizer): string {
+  const propertyValue = getValueOrNull(validateAmount(draft.amountText));
+  const downPayment = getValueOrNull(validateDownPayment(draft));
+  if (!propertyValue || !downPayment) return draft.downPaymentText;
+  if (draft.downPaymentUnit === 'PERCENT') return localizer.formatAmountInput(downPayment);
+  if (downPayment < 100 * MINOR_UNITS_PER_MAJOR_UNIT) return draft.downPaymentText;
+  return localizer.formatPercentInput(
+    roundToDecimals((downPayment / propertyValue) * 100, CONVERTED_PERCENT_DECIMAL_COUNT),
+  );
 }

@@ -3,11 +3,11 @@ import { findCharacterError } from './findCharacterError';
 import { normalizeWhitespace } from './normalizeWhitespace';
 
 const CURRENCY_PREFIX_PATTERN = /^(COP|COL|USD|US)? ?\$? ?/i;
-const CURRENCY_SUFFIX_PATTERN = / ?(COP|USD|pesos|d[oó]lares|dollars|\$)$/i;
-const ALLOWED_CHARACTERS = /^[\d.,'’´ ]+$/;
+const CURRENCY_SUFFIX_PATTERN = / ?(COP|USD|M\/CTE|pesos|d[oó]lares|dollars|\$)$/i;
+const ALLOWED_CHARACTERS = /^[\d.,'‘’´ ]+$/;
 /** A separator before at most two final digits is decimal; before three it groups thousands. */
 const DECIMAL_PART = /([.,])(\d{0,2})$/;
-const GROUPED_DIGITS = /^[1-9]\d{0,2}([.,'’´ ]\d{3})+$/;
+const GROUPED_DIGITS = /^[1-9]\d{0,2}([.,'‘’´ ]\d{3})+$/;
 const LONG_DECIMAL_PART = /^[^.]*\.\d{3,}$|^[^,]*,\d{3,}$/;
 
 function isValidIntegerPart(text: string): boolean {

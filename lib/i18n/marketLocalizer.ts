@@ -49,7 +49,11 @@ export function createMarketLocalizer(
     ...localizer,
     roundingIncrement,
     foreignCurrency: isActiveMarket ? null : currency,
-    formatMoney: (amount) => addCurrency(formatAmount(amount, decimalCount)),
+    formatMoney(amount) {
+      // Hidden decimals must not turn a cost of a few cents into $0.
+      const hasOnlyCents = amount >= roundingIncrement && amount < MINOR_UNITS_PER_MAJOR_UNIT;
+      return addCurrency(formatAmount(amount, hasOnlyCents ? 2 : decimalCount));
+    },
     formatExactMoney: (amount) => addCurrency(formatExactAmount(amount)),
     formatExactAmount,
     formatTableAmount: (amount) => formatAmount(amount, countAmountDecimals(roundingIncrement)),

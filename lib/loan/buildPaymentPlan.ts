@@ -19,6 +19,7 @@ export type PaymentPlan = Readonly<{
   firstPayment: number;
   totalInterest: number;
   totalFees: number;
+  totalExtra: number;
   totalPaid: number;
   /** One entry for each fee; the totals sum to `totalFees`. */
   feeTotals: readonly FeeTotal[];
@@ -71,6 +72,7 @@ export function buildPaymentPlan(terms: LoanTerms, roundingIncrement: number): P
     firstPayment: installment + rows[0].fees,
     totalInterest,
     totalFees,
+    totalExtra: sumBy(rows, (row) => row.extra),
     totalPaid: amount + totalInterest + totalFees,
     feeTotals: allocateFeeTotals(exactFeeTotals, totalFees, roundingIncrement),
     aprPercent: summary.aprPercent,

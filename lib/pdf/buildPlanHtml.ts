@@ -4,7 +4,7 @@ import { buildScheduleTable } from './buildScheduleTable';
 import { html, type Markup } from './html';
 import { paginateTables } from './paginateTables';
 import { STYLESHEET } from './stylesheet';
-import { createOutdatedCapNotice, listCapNotices } from '../descriptions/capNotices';
+import { listCapNotices } from '../descriptions/capNotices';
 import {
   createIgnoredEventsNotice,
   createSavingsNotice,
@@ -13,7 +13,7 @@ import type { Notice } from '../descriptions/notice';
 import type { MarketLocalizer } from '../i18n/marketLocalizer';
 import { EVENT_LIST_NAMES } from '../loan/loanEvents';
 import type { IsoDate } from '../loan/types';
-import type { MarketRule } from '../market/marketRules';
+import { isCapOutdated, type MarketRule } from '../market/marketRules';
 import type { OfferAnalysis } from '../simulation/analyzeOffer';
 
 type PlanDocument = Readonly<{
@@ -25,9 +25,14 @@ type PlanDocument = Readonly<{
 }>;
 
 function listNotices({ analysis, marketRule, today, localizer }: PlanDocument): Notice[] {
+  const date = localizer.formatDate(marketRule.capEffectiveDate);
+  const outdatedNotice: Notice = {
+    tone: 'warning',
+    title: localizer.getText('usury.outdatedInPdf', { date }),
+  };
   const notices = [
     ...listCapNotices(analysis, marketRule, localizer),
-    createOutdatedCapNotice(marketRule, today, localizer),
+    isCapOutdated(marketRule, today) ? outdatedNotice : null,
     createIgnoredEventsNotice(analysis, localizer),
     createSavingsNotice(analysis, localizer),
   ];

@@ -18,6 +18,12 @@ export const STYLESHEET = html`<style>
     size: ${PAGE_WIDTH_PT}pt ${PAGE_HEIGHT_PT}pt;
     margin: ${PAGE_MARGIN_PT}pt;
   }
+  /* iOS applies expo-print's margins, and would add the ones above to them. */
+  @supports (-webkit-touch-callout: none) {
+    @page {
+      margin: 0;
+    }
+  }
   * {
     box-sizing: border-box;
     margin: 0;

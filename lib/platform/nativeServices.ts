@@ -13,6 +13,8 @@ async function printToFile(html: string, fileName: string): Promise<string> {
     html,
     width: PAGE_WIDTH_PT,
     height: PAGE_HEIGHT_PT,
+    // Android would otherwise scale the text by the system font size.
+    textZoom: 100,
     // Only iOS reads `margins`; Android takes them from the document's @page rule.
     margins: {
       top: PAGE_MARGIN_PT,

@@ -10,11 +10,10 @@ export type ComparedOffer = Readonly<{ offer: Offer; plan: PaymentPlan }>;
 /** Why the totals paid cannot decide a comparison. */
 type AprRankingReason = 'CURRENCIES_DIFFER' | 'AMOUNTS_DIFFER' | 'TOTALS_TIE';
 
-type ComparisonSummary = Readonly<
-  | { kind: 'LOWEST_TOTAL'; name: string; savings: number }
-  | { kind: 'LOWEST_APR'; name: string; reason: AprRankingReason }
-  | { kind: 'SPLIT'; lowestTotalName: string; lowestAprName: string; savings: number }
-  | { kind: 'TIE' }
+export type ComparisonSummary = Readonly<
+  | { kind: 'LOWEST_TOTAL'; bestOffer: Offer; savings: number }
+  | { kind: 'LOWEST_APR'; bestOffer: Offer; reason: AprRankingReason }
+  | { kind: 'SPLIT'; bestOffer: Offer; savings: number; lowestAprOffer: Offer }
 >;
 
 /** A null value cannot be ranked. `text` is the value as it is displayed. */
@@ -54,28 +53,28 @@ function findLowestEntry(
 
 function getAprRankingReason(
   entries: readonly ComparedOffer[],
-  totalPaidMargin: number,
+  lowestAprEntry: ComparedOffer,
 ): AprRankingReason | null {
   if (hasMixedCurrencies(entries)) return 'CURRENCIES_DIFFER';
   if (new Set(entries.map(({ offer }) => offer.amount)).size > 1) return 'AMOUNTS_DIFFER';
-  return totalPaidMargin === 0 ? 'TOTALS_TIE' : null;
+
+  const { entry, margin } = findLowestEntry(entries, getTotalPaid);
+  return margin === 0 && getTotalPaid(entry) === getTotalPaid(lowestAprEntry) ? 'TOTALS_TIE' : null;
 }
 
-/** Ranks two or three offers: by total paid when they lend the same amount, otherwise by APR. */
-export function summarizeComparison(entries: readonly ComparedOffer[]): ComparisonSummary {
+/** Ranks offers by total paid when they lend the same amount, otherwise by APR. Null is a tie. */
+export function summarizeComparison(entries: readonly ComparedOffer[]): ComparisonSummary | null {
   const lowestApr = findLowestEntry(entries, getDisplayedApr);
-  const lowestTotal = findLowestEntry(entries, getTotalPaid);
-  const lowestAprName = lowestApr.entry.offer.name;
-  const lowestTotalName = lowestTotal.entry.offer.name;
-
-  const reason = getAprRankingReason(entries, lowestTotal.margin);
+  const lowestAprOffer = lowestApr.entry.offer;
+  const reason = getAprRankingReason(entries, lowestApr.entry);
   if (reason) {
     return lowestApr.margin === 0
-      ? { kind: 'TIE' }
-      : { kind: 'LOWEST_APR', name: lowestAprName, reason };
+      ? null
+      : { kind: 'LOWEST_APR', bestOffer: lowestAprOffer, reason };
   }
-  if (getDisplayedApr(lowestTotal.entry) === getDisplayedApr(lowestApr.entry)) {
-    return { kind: 'LOWEST_TOTAL', name: lowestTotalName, savings: lowestTotal.margin };
-  }
-  return { kind: 'SPLIT', lowestTotalName, lowestAprName, savings: lowestTotal.margin };
+
+  const { entry, margin: savings } = findLowestEntry(entries, getTotalPaid);
+  return getDisplayedApr(entry) === getDisplayedApr(lowestApr.entry)
+    ? { kind: 'LOWEST_TOTAL', bestOffer: entry.offer, savings }
+    : { kind: 'SPLIT', bestOffer: entry.offer, savings, lowestAprOffer };
 }

@@ -11,8 +11,7 @@ export type ComparisonState = Readonly<{
   /** Has no effect when `id` is already selected, or the selection is full. */
   selectId: (id: string) => void;
   deselectId: (id: string) => void;
-  /** Replaces the selection with `id`, unless it already includes `id`. */
-  startComparisonWith: (id: string) => void;
+  replaceSelection: (selectedIds: readonly string[]) => void;
 }>;
 
 export function createComparisonStore(): StoreApi<ComparisonState> {
@@ -27,9 +26,7 @@ export function createComparisonStore(): StoreApi<ComparisonState> {
       if (selectedIds.includes(id) || selectedIds.length >= MAX_COMPARISON_SIZE) return;
       set({ selectedIds: [...selectedIds, id] });
     },
-    startComparisonWith(id) {
-      if (!get().selectedIds.includes(id)) set({ selectedIds: [id] });
-    },
+    replaceSelection: (selectedIds) => set({ selectedIds }),
     deselectId: (id) =>
       set({ selectedIds: get().selectedIds.filter((selectedId) => selectedId !== id) }),
   }));

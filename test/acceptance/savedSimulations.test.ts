@@ -4,7 +4,7 @@ import { screen } from '@testing-library/react-native';
 
 import { buildSimulation } from '../../dev/builders';
 import { renderApp } from '../support/renderApp';
-import { fillField, openTab, pressButton, selectFromSheet } from '../support/userActions';
+import { fillField, openTab, pressButton, selectFromSheet, TAB_ROLE } from '../support/userActions';
 import { compareSimulations, enterPersonalLoan } from '../support/userFlows';
 
 describe('a fresh install', () => {
@@ -124,7 +124,7 @@ describe('switching the language to Spanish', () => {
 
   it('check 12: translates the open screen and the tabs at once', () => {
     expect(screen.getByRole('heading', { name: 'Ajustes' })).toBeVisible();
-    expect(screen.getByRole('tab', { name: 'Historial' })).toBeVisible();
+    expect(screen.getByRole(TAB_ROLE, { name: 'Historial' })).toBeVisible();
   });
 
   it('check 12: shows the same figures', async () => {

@@ -3,32 +3,45 @@ import { buildPaymentPlan } from '../../lib/loan/buildPaymentPlan';
 import { flagBestValues, summarizeComparison } from '../../lib/simulation/comparison';
 import type { Offer } from '../../lib/simulation/simulation';
 
-/** Compares offer A, 10,000,000 at 24 % AE over 12 months, with a variation B. */
-function summarizeAgainstBase(overrides: Partial<Offer>) {
-  const offers = [buildOffer({ name: 'A' }), buildOffer({ name: 'B', ...overrides })];
+/** Compares offer A, 10,000,000 at 24 % AE over 12 months, with variations B and C. */
+function summarizeAgainstBase(...variations: Partial<Offer>[]) {
+  const offers = [{}, ...variations].map((overrides, index) =>
+    buildOffer({ name: 'ABC'[index], ...overrides }),
+  );
   return summarizeComparison(
     offers.map((offer) => ({ offer, plan: buildPaymentPlan(offer, 100) })),
   );
 }
 
 it.each<[Partial<Offer>, object]>([
-  [{ rateValue: 0 }, { kind: 'LOWEST_TOTAL', name: 'B', savings: 1_214_301_00 }],
-  [{ termMonths: 24 }, { kind: 'LOWEST_TOTAL', name: 'A' }],
+  [{ rateValue: 0 }, { kind: 'LOWEST_TOTAL', bestOffer: { name: 'B' }, savings: 1_214_301_00 }],
+  [{ termMonths: 24 }, { kind: 'LOWEST_TOTAL', bestOffer: { name: 'A' } }],
   [
     { rateValue: 20, termMonths: 24 },
-    { kind: 'SPLIT', lowestTotalName: 'A', lowestAprName: 'B' },
+    { kind: 'SPLIT', bestOffer: { name: 'A' }, lowestAprOffer: { name: 'B' } },
   ],
   [
     { rateValue: 20, amount: 20_000_000_00 },
-    { kind: 'LOWEST_APR', name: 'B', reason: 'AMOUNTS_DIFFER' },
+    { kind: 'LOWEST_APR', bestOffer: { name: 'B' }, reason: 'AMOUNTS_DIFFER' },
   ],
   [
     { rateValue: 25, currency: 'USD' },
-    { kind: 'LOWEST_APR', name: 'A', reason: 'CURRENCIES_DIFFER' },
+    { kind: 'LOWEST_APR', bestOffer: { name: 'A' }, reason: 'CURRENCIES_DIFFER' },
   ],
-  [{}, { kind: 'TIE' }],
 ])('summarizes B with %j as %j', (overrides, expected) => {
   expect(summarizeAgainstBase(overrides)).toMatchObject(expected);
+});
+
+it('returns null for identical offers', () => {
+  expect(summarizeAgainstBase({})).toBeNull();
+});
+
+it('names both leaders when two totals tie below the offer with the lowest APR', () => {
+  expect(summarizeAgainstBase({}, { rateValue: 23, termMonths: 60 })).toMatchObject({
+    kind: 'SPLIT',
+    bestOffer: { name: 'A' },
+    lowestAprOffer: { name: 'C' },
+  });
 });
 
 it.each([

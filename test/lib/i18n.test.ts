@@ -14,15 +14,13 @@ it('uses the same placeholders in both catalogues', () => {
   expect(extractPlaceholders(es)).toEqual(extractPlaceholders(en));
 });
 
-it('inserts a name that contains placeholder syntax literally', () => {
-  const text = LOCALIZERS.en.getText('compare.splitDetail', {
-    amount: '%{name}',
-    name: '$& %{amount}',
+it('inserts a value that contains placeholder syntax literally', () => {
+  const text = LOCALIZERS.en.getText('payment.dueOnce', {
+    amount: '%{date}',
+    date: '$& %{amount}',
   });
 
-  expect(text).toBe(
-    'You pay %{name} less than with the next best, but $& %{amount} has the lowest real APR.',
-  );
+  expect(text).toBe('You pay %{date} on $& %{amount}');
 });
 
 it.each([
@@ -53,6 +51,12 @@ it.each([
     expect(localizer.formatMoney(1_234_567_89)).toBe(expected);
   },
 );
+
+it('shows a cost below one dollar while decimals are hidden', () => {
+  const localizer = createMarketLocalizer(LOCALIZERS.en, 'US', { marketCode: 'US', decimals: 0 });
+
+  expect(localizer.formatMoney(46)).toBe('$0.46');
+});
 
 it('shows cents in a USD table while decimals are hidden', () => {
   const localizer = createMarketLocalizer(LOCALIZERS.en, 'US', { marketCode: 'US', decimals: 0 });

@@ -4,7 +4,7 @@ import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { buildSampleSimulations } from '../../dev/sampleSimulations';
 import { CURRENT_TIME } from '../fixtures/time';
 import { renderApp } from '../support/renderApp';
-import { pressButton } from '../support/userActions';
+import { pressButton, TAB_ROLE } from '../support/userActions';
 import { deleteSimulation, enterPersonalLoan } from '../support/userFlows';
 
 const CONTROL_ROLE = /button|radio|checkbox|tab$/;
@@ -69,5 +69,5 @@ it('hides the screen behind an open sheet', async () => {
 
   await pressButton('Language');
 
-  expect(screen.queryByRole('tab')).toBeNull();
+  expect(screen.queryByRole(TAB_ROLE, { name: 'Home' })).toBeNull();
 });

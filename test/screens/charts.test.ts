@@ -3,11 +3,12 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 
 import { buildFee } from '../../dev/builders';
 import { renderResult } from '../support/renderApp';
-import { getControl, performAccessibilityAction, pressButton } from '../support/userActions';
-
-function dragBalanceChartTo(x: number) {
-  act(() => fireGestureHandler(getByGestureTestId('Balance by month'), [{ x }, { x }]));
-}
+import {
+  dragBalanceChartTo,
+  getControl,
+  performAccessibilityAction,
+  pressButton,
+} from '../support/userActions';
 
 // 100,000 of principal and 10,000 of fees in each of 24 months.
 beforeEach(() =>
@@ -30,7 +31,7 @@ describe('the balance line', () => {
   });
 
   it('steps one month for a screen reader', async () => {
-    await performAccessibilityAction(getControl('slider', 'Balance by month'), 'increment');
+    await performAccessibilityAction(getControl('adjustable', 'Balance by month'), 'increment');
 
     expect(screen.getByText('Balance in month 13 · Feb 2028')).toBeVisible();
     expect(screen.getByText('$1,100,000')).toBeVisible();
@@ -74,9 +75,9 @@ describe('the cost ring', () => {
 });
 
 it('steps the yearly bars for a screen reader', async () => {
-  await performAccessibilityAction(getControl('slider', 'Payments by year'), 'increment');
+  await performAccessibilityAction(getControl('adjustable', 'Payments by year'), 'increment');
 
-  expect(getControl('slider', 'Payments by year')).toHaveAccessibilityValue({
+  expect(getControl('adjustable', 'Payments by year')).toHaveAccessibilityValue({
     text: 'Year 2 total $1,320,000, Principal $1,200,000, Interest $0, Fees $120,000',
   });
 });

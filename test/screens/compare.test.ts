@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildFee, buildSimulation, US_MARKET_FIELDS } from '../../dev/builders';
+import { buildExtraPayment, buildFee, buildSimulation, US_MARKET_FIELDS } from '../../dev/builders';
 import type { Offer } from '../../lib/simulation/simulation';
 import { buildMortgageFields } from '../fixtures/extremeOffers';
 import { renderApp } from '../support/renderApp';
@@ -49,9 +49,9 @@ it.each<[string, Partial<Offer>]>([
 it('reads the balance of each offer in the selected month', async () => {
   await compareWithBase({ termMonths: 6 });
 
-  await performAccessibilityAction(getControl('slider', 'Balance by month'), 'decrement');
+  await performAccessibilityAction(getControl('adjustable', 'Balance by month'), 'decrement');
 
-  expect(getControl('slider', 'Balance by month')).toHaveAccessibilityValue({
+  expect(getControl('adjustable', 'Balance by month')).toHaveAccessibilityValue({
     text: 'Balance in month 2, A $1,000,000, B $800,000',
   });
 });
@@ -67,4 +67,24 @@ describe('mixed currencies', () => {
     expect(screen.queryByLabelText(/^Installment, .*, best$/)).toBeNull();
     expect(screen.getByLabelText('Installment, B, $100.00 USD')).toBeVisible();
   });
+});
+
+it('warns when the offer with the lowest total is above the cap', async () => {
+  await renderApp({
+    url: '/history',
+    simulations: [
+      buildSimulation({ name: 'A', rateValue: 45 }),
+      buildSimulation({ name: 'B', rateValue: 18, termMonths: 36 }),
+    ],
+  });
+
+  await compareSimulations('A', 'B');
+
+  expect(screen.getByRole('alert')).toHaveAccessibleName(/The rate of A is above the usury cap/);
+});
+
+it('shows the extra payments behind a shorter term', async () => {
+  await compareWithBase({ extraPayments: [buildExtraPayment({ amount: 300_000_00 })] });
+
+  expect(screen.getByLabelText('Total extra payments, B, $300,000')).toBeVisible();
 });

@@ -111,6 +111,24 @@ describe('an empty form', () => {
     expect(screen.getByText('You borrow $280,000,000')).toBeVisible();
   });
 
+  it.each([
+    { typedUnit: 'As a percentage', text: '30', newUnit: 'As an amount' },
+    { typedUnit: 'As an amount', text: '120,000,000', newUnit: 'As a percentage' },
+    { typedUnit: 'As an amount', text: '30', newUnit: 'As a percentage' },
+  ])(
+    'reads a down payment of $text as 30 % after switching to "$newUnit"',
+    async ({ typedUnit, text, newUnit }) => {
+      await openForm('Mortgage');
+      fillField('Property value', '400,000,000');
+      await selectOption(typedUnit);
+      fillField('Down payment', text);
+
+      await selectOption(newUnit);
+
+      expect(screen.getByText('You borrow $280,000,000')).toBeVisible();
+    },
+  );
+
   it('charges the fee of a cash advance once, in month 1', async () => {
     await openForm('Cash advance');
     fillField('Advance amount', '300,000');

@@ -47,7 +47,7 @@ describe("a shop's 12 payments on a price of 1,500,000", () => {
   it('does not fill in a rate above the limit', async () => {
     await enterQuote('300.000');
 
-    await pressButton('Done');
+    await pressButton('Close without using it');
 
     expect(getField('Interest rate')).toHaveDisplayValue('');
   });
@@ -109,7 +109,7 @@ describe('1,000,000 at 28 % AE over 12 months, with a financed guarantee fee of 
   });
 
   it('notes that the cost passes the cap although the rate does not', () => {
-    expect(screen.getByRole('alert')).toHaveAccessibleName(/^With fees, the cost passes the cap/);
+    expect(screen.getByRole('alert')).toHaveAccessibleName(/^With fees, the cost is above the cap/);
   });
 });
 

@@ -32,6 +32,24 @@ it.each<[string, Partial<Offer>]>([
     'The benchmark is 36.00% AN as of Jan 8, 2027. State caps differ.',
     { ...US_MARKET_FIELDS, rateValue: 40 },
   ],
+  [
+    'Changes to $947,278 in month 7, and again later',
+    { rateChanges: [buildRateChange(), buildRateChange({ fromMonth: 9, rateValue: 10 })] },
+  ],
+  [
+    'Rises as high as $121,000 in month 4',
+    {
+      amount: 2_400_000_00,
+      rateValue: 0,
+      termMonths: 24,
+      amortizationSystem: 'CONSTANT_PRINCIPAL',
+      rateChanges: [buildRateChange({ fromMonth: 4, rateType: 'MN', rateValue: 1 })],
+    },
+  ],
+  [
+    'From month 7 the rate is 30.00% AE. The cap is 29.27% AE as of Dec 1, 2026.',
+    { rateChanges: [buildRateChange()] },
+  ],
   ['Could not compute', OFFER_WITHOUT_APR],
 ])('says %j where it applies', async (expectedText, offer) => {
   await renderResult(offer);
@@ -113,7 +131,7 @@ describe('the table', () => {
   it('gives month-0 fees a line of their own', async () => {
     await openTable({ fees: [buildFee({ kind: 'ONE_TIME', fromMonth: 0 })] });
 
-    expect(screen.getByText('Fees at disbursement')).toBeVisible();
+    expect(screen.getByText('Fees at signing')).toBeVisible();
   });
 
   it('marks the row of a rate change', async () => {

@@ -173,3 +173,27 @@ describe('a US simulation while Colombia is active', () => {
     expect(pdfPrinter.printToFile.mock.calls[0][0]).toContain('$341.48\u00a0USD');
   });
 });
+
+describe('an unsaved edit of a saved simulation', () => {
+  async function editSavedTerm() {
+    const app = await renderResult({ name: 'Bank', termMonths: 12 });
+    await pressButton('Extend the term to 24 months');
+    await pressButton('Apply');
+    return app;
+  }
+
+  it.each([
+    { actions: ['Duplicate'], expectedTerms: [12] },
+    { actions: ['Add to comparison', 'Keep and compare both'], expectedTerms: [24, 12] },
+    { actions: ['Add to comparison', 'Update the saved one'], expectedTerms: [24] },
+  ])(
+    'leaves the terms $expectedTerms in storage after $actions',
+    async ({ actions, expectedTerms }) => {
+      const { storage } = await editSavedTerm();
+
+      for (const action of actions) await pressButton(action);
+
+      expect((await storage.list()).map(({ termMonths }) => termMonths)).toEqual(expectedTerms);
+    },
+  );
+});

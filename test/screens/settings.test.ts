@@ -83,13 +83,14 @@ it('closes an open sheet on the back button', async () => {
 });
 
 describe('the cap', () => {
-  it('is stored as edited', async () => {
+  it('is stored as edited today', async () => {
     const { storage } = await renderSettings();
 
     await saveColombianCap('23,5');
 
     expect((await storage.loadMarketRules()).CO).toMatchObject({
       usuryCapAE: 23.5,
+      capEffectiveDate: '2027-01-08',
       userEdited: true,
     });
   });

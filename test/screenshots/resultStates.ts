@@ -22,11 +22,8 @@ function createOfferState(offer: Partial<Offer>): ScreenState {
   };
 }
 
-async function openTable(app: PreviewDriver) {
-  await app.tapOption('result.table');
-  await app
-    .getControl('radiogroup', app.getText('result.views'))
-    .evaluate((element) => element.scrollIntoView());
+function openTable(app: PreviewDriver) {
+  return app.tapOption('result.table');
 }
 
 const LARGEST_STATE: ScreenState = { path: '/result?id=largest', storedData: LARGEST_DATA };
@@ -64,6 +61,14 @@ export const RESULT_STATES: Record<string, ScreenState> = {
       app.tapButton('whatIf.SHORTER_TERM', {
         term: app.getText('formats.monthCount', { count: 36 }),
       }),
+  },
+  'result-keep-saved-version': {
+    ...createSampleState('car-bank'),
+    async enterState(app) {
+      await app.tapButton('result.edit');
+      await app.tapButton('form.calculate');
+      await app.tapButton('result.addToComparison');
+    },
   },
   'result-save-failed': {
     ...createSampleState('car-bank'),

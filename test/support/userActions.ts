@@ -1,9 +1,13 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { createNamePattern } from './createNamePattern';
 
 /** Long enough for a storage write, a navigation or a sheet to take effect. */
 const SETTLE_DELAY_MS = 50;
+
+export const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 export async function advanceTime(durationMs = SETTLE_DELAY_MS) {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
@@ -25,7 +29,7 @@ async function pressControl(role: string, name: string | RegExp) {
 export const pressButton = (name: string | RegExp) => pressControl('button', name);
 export const selectOption = (name: string) => pressControl('radio', name);
 export const toggleCheckbox = (name: string) => pressControl('checkbox', name);
-export const openTab = (name: string) => pressControl('tab', name);
+export const openTab = (name: string) => pressControl(TAB_ROLE, name);
 
 export async function pressButtonTwice(name: string) {
   const button = getControl('button', name);
@@ -61,4 +65,8 @@ export async function performAccessibilityAction(
 ) {
   fireEvent(element, 'accessibilityAction', { nativeEvent: { actionName } });
   await advanceTime();
+}
+
+export function dragBalanceChartTo(x: number) {
+  act(() => fireGestureHandler(getByGestureTestId('Balance by month'), [{ x }, { x }]));
 }

@@ -28,6 +28,7 @@ describe('parseAmount', () => {
     'COP 10.000.000',
     '$10,000,000 COP',
     '10.000.000 pesos',
+    '$ 10‘000.000 M/CTE',
     '\u200e10.000.000\n',
   ])('reads %j as ten million', (text) => {
     expect(parseAmount(text)).toEqual({ value: 10_000_000_00 });
