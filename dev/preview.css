@@ -2,3 +2,9 @@
 input:focus {
   outline: none;
 }
+
+/* On a phone, text can be narrower than its longest word. */
+div,
+h1 {
+  min-width: 0;
+}

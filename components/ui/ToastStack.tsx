@@ -3,6 +3,7 @@ import { Keyboard, View } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 
 import { Icon, type IconName } from './Icon';
+import { LabeledValue } from './LabeledValue';
 import { Touchable } from './Touchable';
 import { Typography } from './Typography';
 import { ANIMATION_DURATIONS_MS, TOAST_SHADOW, type ColorToken } from '../../constants/theme';
@@ -37,16 +38,23 @@ function ToastItem({ toast: { key, kind, message, action } }: { toast: Toast }):
         style={{ boxShadow: TOAST_SHADOW }}
       >
         <Icon {...TOAST_ICONS[kind]} />
-        <Typography role="alert" variant="row" className="flex-1 py-3">
-          {message}
-        </Typography>
-        {action && (
-          <Touchable accessibilityHint={message} className="justify-center" onPress={runAction}>
-            <Typography variant="row" color="positive">
-              {action.label}
-            </Typography>
-          </Touchable>
-        )}
+        <View className="flex-1">
+          <LabeledValue
+            label={
+              <Typography role="alert" variant="row" className="py-3">
+                {message}
+              </Typography>
+            }
+          >
+            {action && (
+              <Touchable accessibilityHint={message} className="justify-center" onPress={runAction}>
+                <Typography variant="row" color="positive">
+                  {action.label}
+                </Typography>
+              </Touchable>
+            )}
+          </LabeledValue>
+        </View>
       </View>
     </Animated.View>
   );
