@@ -40,6 +40,7 @@ export function useDiscardGuard(hasUnsavedChanges: boolean, onDiscard?: () => vo
     },
     disableGuard() {
       isDisabledRef.current = true;
+      confirmation.onClose();
     },
   };
 }

@@ -6,14 +6,14 @@ import { joinAccessibilityLabel } from '../../lib/i18n/joinTexts';
 import { NumericText } from '../ui/NumericText';
 import { Caption } from '../ui/Typography';
 
-type Props = { label: string; value: string; color?: ColorToken };
+type Props = { label: string; value: string; note?: string; color?: ColorToken };
 
 /** What a finder found. It sits in the footer, where the keyboard cannot hide it. */
-export function FinderResult({ label, value, color }: Props): ReactElement {
+export function FinderResult({ label, value, note, color }: Props): ReactElement {
   return (
     <View
       accessible
-      aria-label={joinAccessibilityLabel(label, value)}
+      aria-label={joinAccessibilityLabel(label, value, note)}
       className="flex-row flex-wrap items-center justify-between gap-x-3 px-1 pb-3"
     >
       <Caption color="textSecondary" maxFontSizeMultiplier={MAX_FONT_SCALES.iconLabel}>
@@ -22,6 +22,11 @@ export function FinderResult({ label, value, color }: Props): ReactElement {
       <NumericText variant="sheetTitle" color={color}>
         {value}
       </NumericText>
+      {note !== undefined && (
+        <Caption className="w-full" maxFontSizeMultiplier={MAX_FONT_SCALES.iconLabel}>
+          {note}
+        </Caption>
+      )}
     </View>
   );
 }

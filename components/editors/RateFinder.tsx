@@ -12,7 +12,6 @@ import { convertCap, isRateAboveCap } from '../../lib/loan/rateCap';
 import type { Rate } from '../../lib/loan/types';
 import { useSimulationDraft } from '../form/useDraftSlice';
 import { UsuryAlert } from '../form/UsuryAlert';
-import { Banner } from '../ui/Banner';
 import { EditorScreen } from '../ui/EditorScreen';
 
 export function RateFinder(): ReactElement {
@@ -48,6 +47,9 @@ export function RateFinder(): ReactElement {
           <FinderResult
             label={getText(isAboveCap ? 'finders.foundUsuriousRate' : 'finders.foundRate')}
             value={formatRoundedRate(rate)}
+            note={
+              isAboveLimit ? getText('finders.rateAboveLimit', { limit: maxRateText }) : undefined
+            }
             color={isAboveCap ? 'danger' : 'textPrimary'}
           />
         )
@@ -56,14 +58,6 @@ export function RateFinder(): ReactElement {
     >
       <QuoteFields form={form} />
       {rate && <UsuryAlert rate={rate} marketCode={marketCode} />}
-      {isAboveLimit && (
-        <Banner
-          notice={{
-            tone: 'neutral',
-            title: getText('finders.rateAboveLimit', { limit: maxRateText }),
-          }}
-        />
-      )}
     </EditorScreen>
   );
 }

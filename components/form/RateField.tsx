@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { PERCENT_INPUT_PROPS } from './inputPresets';
@@ -7,9 +7,11 @@ import type { FormBinding } from '../../hooks/useEditorForm';
 import { useFieldValidation } from '../../hooks/useFieldValidation';
 import { describeRate } from '../../lib/descriptions/describeRate';
 import { getValueOrNull } from '../../lib/form/fieldResult';
+import { isProbablyMonthlyRate } from '../../lib/form/isProbablyMonthlyRate';
 import { parsePercent } from '../../lib/form/parsePercent';
 import { RATE_TYPES, type RateType } from '../../lib/loan/types';
 import type { MarketCode } from '../../lib/market/markets';
+import { Banner } from '../ui/Banner';
 import { Columns } from '../ui/Columns';
 import { Field } from '../ui/Field';
 import { Input } from '../ui/Input';
@@ -28,6 +30,10 @@ export function RateField({ form, label, marketCode, note, action }: Props): Rea
   const { getText } = localizer;
   const validation = useFieldValidation(getErrorMessage('rate'));
   const rateValue = getValueOrNull(parsePercent(draft.rateText));
+  const rate = rateValue === null ? null : { rateType: draft.rateType, rateValue };
+  const [isFocused, setIsFocused] = useState(false);
+  // One typed digit may be the start of an annual rate.
+  const isIncomplete = isFocused && draft.rateText.length === 1;
   const description = describeRate(draft.rateType, rateValue, localizer);
   const rateTypeOptions = RATE_TYPES.map((rateType) => ({
     value: rateType,
@@ -49,6 +55,8 @@ export function RateField({ form, label, marketCode, note, action }: Props): Rea
             label={label}
             value={draft.rateText}
             validation={validation}
+            onFocus={() => setIsFocused(true)}
+            onBlur={() => setIsFocused(false)}
             onChangeText={(rateText) => updateDraft({ rateText })}
           />
           <SegmentedControl
@@ -59,8 +67,16 @@ export function RateField({ form, label, marketCode, note, action }: Props): Rea
           />
         </Columns>
       </Field>
-      {rateValue !== null && (
-        <UsuryAlert rate={{ rateType: draft.rateType, rateValue }} marketCode={marketCode} />
+      {rate && <UsuryAlert rate={rate} marketCode={marketCode} />}
+      {rate && !isIncomplete && isProbablyMonthlyRate(rate, marketCode) && (
+        <Banner
+          notice={{
+            tone: 'warning',
+            title: getText('form.monthlyRateQuestion'),
+            message: getText('form.monthlyRateAdvice'),
+          }}
+          onPress={() => updateDraft({ rateType: 'MN' })}
+        />
       )}
     </View>
   );

@@ -38,7 +38,8 @@ export const HistoryList = memo(function HistoryList({
       windowSize={WINDOW_SIZE}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
-      contentContainerClassName="px-4 pb-6"
+      // The bottom padding lets the last row scroll clear of a toast.
+      contentContainerClassName="px-4 pb-20"
       ListEmptyComponent={
         <View className="pt-2">
           <EmptyState

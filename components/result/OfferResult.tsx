@@ -56,7 +56,11 @@ export function OfferResult({ offer, saveStatus }: Props): ReactElement {
         saveOffer={saveOffer}
         onEdit={editOffer}
       />
-      <DiscardSheet guard={discardGuard} isNewSimulation={saveStatus === 'NEW'} />
+      <DiscardSheet
+        guard={discardGuard}
+        isNewSimulation={saveStatus === 'NEW'}
+        onEdit={editOffer}
+      />
     </Screen>
   );
 }

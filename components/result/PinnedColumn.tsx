@@ -45,7 +45,7 @@ export function PinnedColumn({ table: { lines, totalLabel, totalCells } }: Props
 
   return (
     <View className="border-r border-border">
-      <TableCell aria-hidden rowKind="header" height={height} className="pl-3">
+      <TableCell aria-hidden rowKind="header" height={height} className="pl-3 pr-2">
         <Caption {...TEXT_PROPS}>{getText('table.periodAndDate')}</Caption>
       </TableCell>
       {lines.map((line) => (
@@ -73,7 +73,7 @@ export function PinnedColumn({ table: { lines, totalLabel, totalCells } }: Props
         aria-label={joinAccessibilityLabel(totalLabel, describeCells(totalCells, getText))}
         rowKind="total"
         height={height}
-        className="pl-3"
+        className="pl-3 pr-2"
       >
         <Typography {...TEXT_PROPS} variant="captionStrong">
           {totalLabel}

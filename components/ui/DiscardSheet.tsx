@@ -5,9 +5,9 @@ import { Sheet } from './Sheet';
 import type { DiscardGuard } from '../../hooks/useDiscardGuard';
 import { useLocalizer } from '../../hooks/useLocalizer';
 
-type Props = { guard: DiscardGuard; isNewSimulation?: boolean };
+type Props = { guard: DiscardGuard; isNewSimulation?: boolean; onEdit?: () => void };
 
-export function DiscardSheet({ guard, isNewSimulation }: Props): ReactElement {
+export function DiscardSheet({ guard, isNewSimulation, onEdit }: Props): ReactElement {
   const { getText } = useLocalizer();
   return (
     <Sheet
@@ -16,6 +16,7 @@ export function DiscardSheet({ guard, isNewSimulation }: Props): ReactElement {
       message={getText(isNewSimulation ? 'discard.simulationMessage' : 'discard.changesMessage')}
     >
       <Button label={getText('discard.stay')} onPress={guard.confirmation.onClose} />
+      {onEdit && <Button label={getText('discard.edit')} variant="secondary" onPress={onEdit} />}
       <Button label={getText('discard.leave')} variant="danger" onPress={guard.confirmDiscard} />
     </Sheet>
   );

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { useFontScale } from '../../hooks/useFontScale';
 
-const MIN_LABEL_WIDTH = 96;
+const MIN_LABEL_WIDTH = 72;
 
 type Props = { label: ReactNode; children: ReactNode };
 
@@ -12,7 +12,7 @@ export function LabeledValue({ label, children }: Props): ReactElement {
   const minLabelWidth = MIN_LABEL_WIDTH * useFontScale('row');
   return (
     <View className="flex-row flex-wrap items-center justify-end gap-x-2">
-      <View className="min-w-[45%] shrink grow" style={{ flexBasis: minLabelWidth }}>
+      <View className="min-w-[40%] shrink grow" style={{ flexBasis: minLabelWidth }}>
         {label}
       </View>
       {children}

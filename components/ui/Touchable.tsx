@@ -1,8 +1,9 @@
 import { clsx } from 'clsx';
-import { useState, type ReactElement } from 'react';
-import { Pressable, type PressableProps } from 'react-native';
+import { useRef, useState, type ReactElement } from 'react';
+import { Pressable, type GestureResponderEvent, type PressableProps } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 
+import { registerTap } from './registerTap';
 import { ANIMATION_DURATIONS_MS } from '../../constants/theme';
 import { playSelectionHaptic } from '../../lib/platform/playSelectionHaptic';
 
@@ -20,7 +21,7 @@ export type TouchableProps = Omit<
   hasHaptics?: boolean;
 };
 
-/** The base of every control: at least 44 points high, and visibly pressed. */
+/** The base of every control: at least 44 points high. It ignores the second tap of a double tap. */
 export function Touchable({
   className,
   hasHaptics,
@@ -28,9 +29,20 @@ export function Touchable({
   ...pressableProps
 }: TouchableProps): ReactElement {
   const [isPressed, setIsPressed] = useState(false);
+  const isDoubleTapRef = useRef(false);
   const isMotionReduced = useReducedMotion();
 
+  function handlePressIn({ nativeEvent }: GestureResponderEvent): void {
+    isDoubleTapRef.current = registerTap(nativeEvent).isDoubleTap;
+    setIsPressed(!isDoubleTapRef.current);
+  }
+
   function handlePress(): void {
+    if (isDoubleTapRef.current) {
+      // A screen reader's activation has no press-in to reset the flag.
+      isDoubleTapRef.current = false;
+      return;
+    }
     if (hasHaptics) playSelectionHaptic();
     onPress();
   }
@@ -50,7 +62,7 @@ export function Touchable({
         {...pressableProps}
         className={clsx('min-h-11 min-w-11', className)}
         onPress={handlePress}
-        onPressIn={() => setIsPressed(true)}
+        onPressIn={handlePressIn}
         onPressOut={() => setIsPressed(false)}
       />
     </Animated.View>

@@ -2,6 +2,7 @@ import type { TextKey } from '../i18n/catalogue';
 import type { MarketLocalizer } from '../i18n/marketLocalizer';
 import {
   flagBestValues,
+  hasDifferentAmounts,
   hasMixedCurrencies,
   type ComparedOffer,
   type RankedValue,
@@ -17,7 +18,17 @@ export type ComparisonColumn = ComparedOffer &
 type ComparisonCell = Readonly<{ text: string; isBest: boolean }>;
 export type ComparisonRow = Readonly<{ labelKey: TextKey; cells: readonly ComparisonCell[] }>;
 
-type MoneyFigure = 'installment' | 'firstPayment' | 'totalInterest' | 'totalFees' | 'totalPaid';
+type MoneyFigure =
+  | 'amount'
+  | 'totalExtra'
+  | 'installment'
+  | 'firstPayment'
+  | 'totalInterest'
+  | 'totalFees'
+  | 'totalPaid';
+
+/** The borrower chooses these, so a lower value is not a better one. */
+const UNRANKED_FIGURES: MoneyFigure[] = ['amount', 'totalExtra'];
 
 function buildRow(labelKey: TextKey, values: readonly RankedValue[]): ComparisonRow {
   const bestFlags = flagBestValues(values);
@@ -25,7 +36,7 @@ function buildRow(labelKey: TextKey, values: readonly RankedValue[]): Comparison
 }
 
 function buildMoneyRow(columns: readonly ComparisonColumn[], figure: MoneyFigure): ComparisonRow {
-  const isRanked = !hasMixedCurrencies(columns);
+  const isRanked = !hasMixedCurrencies(columns) && !UNRANKED_FIGURES.includes(figure);
   const values = columns.map(({ plan, localizer }) => ({
     value: isRanked ? plan[figure] : null,
     text: localizer.formatMoney(plan[figure]),
@@ -36,11 +47,6 @@ function buildMoneyRow(columns: readonly ComparisonColumn[], figure: MoneyFigure
 export function listFigureRows(columns: readonly ComparisonColumn[]): ComparisonRow[] {
   const hasFees = columns.some(({ plan }) => plan.totalFees > 0);
   const hasExtras = columns.some(({ plan }) => plan.totalExtra > 0);
-  // Paying ahead is neither better nor worse, so extra payments are not ranked.
-  const extras = columns.map(({ plan, localizer }) => ({
-    value: null,
-    text: localizer.formatMoney(plan.totalExtra),
-  }));
   const terms = columns.map(({ plan, localizer }) => ({
     value: plan.finalTerm,
     text: localizer.getText('formats.monthCount', { count: plan.finalTerm }),
@@ -50,9 +56,10 @@ export function listFigureRows(columns: readonly ComparisonColumn[]): Comparison
     text: localizer.formatApr(plan.aprPercent),
   }));
   return [
+    ...(hasDifferentAmounts(columns) ? [buildMoneyRow(columns, 'amount')] : []),
     buildMoneyRow(columns, 'installment'),
     ...(hasFees ? [buildMoneyRow(columns, 'firstPayment')] : []),
-    ...(hasExtras ? [buildRow('figures.totalExtra', extras)] : []),
+    ...(hasExtras ? [buildMoneyRow(columns, 'totalExtra')] : []),
     buildRow('figures.term', terms),
     buildMoneyRow(columns, 'totalInterest'),
     buildMoneyRow(columns, 'totalFees'),

@@ -32,7 +32,10 @@ function describeAddedFees(
   const addedFees = getUnfinancedFeeTotal(plan);
   if (addedFees === 0) return null;
   if (plan.firstPayment === plan.installment) {
-    return getText('payment.plusFees', { amount: formatMoney(addedFees) });
+    const isUpfront = addedFees === plan.upfrontFees.withheld;
+    return getText(isUpfront ? 'payment.upfrontFees' : 'payment.plusFees', {
+      amount: formatMoney(addedFees),
+    });
   }
   const textKey = plan.finalTerm === 1 ? 'payment.withFeesOnce' : 'payment.withFees';
   return getText(textKey, { amount: formatMoney(plan.firstPayment) });

@@ -11,7 +11,7 @@ const MAX_DECIMAL_COUNT = 14;
 /**
  * Returns the rate, in `terms.rateType`, of a loan repaid in fixed payments of `installment`, or
  * null when they total less than the balance. `terms.rateValue` is ignored. The rate has the
- * fewest decimals that reproduce `installment` at `roundingIncrement`.
+ * fewest decimals that reproduce the sum of the installments at `roundingIncrement`.
  */
 export function solveRate(
   terms: LoanTerms,
@@ -20,20 +20,18 @@ export function solveRate(
 ): number | null {
   const fixedTerms: LoanTerms = { ...terms, amortizationSystem: 'FRENCH', rateChanges: [] };
   const outflows = new Array<number>(terms.termMonths).fill(installment);
-  const isInstallmentReproduced = (rateValue: number): boolean => {
-    const difference = getFirstPayment({ ...fixedTerms, rateValue }).installment - installment;
-    return Math.abs(difference) < roundingIncrement / 2;
-  };
+  const getInstallmentError = (rateValue: number): number =>
+    Math.abs(getFirstPayment({ ...fixedTerms, rateValue }).installment - installment);
 
   // An interest-free installment that was rounded down totals slightly less than the balance.
-  if (isInstallmentReproduced(0)) return 0;
+  if (getInstallmentError(0) < roundingIncrement / 2) return 0;
   const monthlyRate = solveIrr(getInitialLoanState(fixedTerms).balance, outflows);
   if (monthlyRate === null) return null;
 
   const exactValue = getRateValue(monthlyRate, terms.rateType);
   for (let decimalCount = MIN_DECIMAL_COUNT; decimalCount <= MAX_DECIMAL_COUNT; decimalCount++) {
     const rateValue = roundToDecimals(exactValue, decimalCount);
-    if (isInstallmentReproduced(rateValue)) return rateValue;
+    if (getInstallmentError(rateValue) * terms.termMonths < roundingIncrement / 2) return rateValue;
   }
   return exactValue;
 }

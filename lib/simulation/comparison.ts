@@ -23,6 +23,10 @@ export function hasMixedCurrencies(entries: readonly ComparedOffer[]): boolean {
   return new Set(entries.map(({ offer }) => offer.currency)).size > 1;
 }
 
+export function hasDifferentAmounts(entries: readonly ComparedOffer[]): boolean {
+  return new Set(entries.map(({ offer }) => offer.amount)).size > 1;
+}
+
 /** Flags the lowest values. Values that display equal tie, and a tie of all flags none. */
 export function flagBestValues(values: readonly RankedValue[]): boolean[] {
   const lowestValue = Math.min(...values.map(({ value }) => value ?? Infinity));
@@ -56,7 +60,7 @@ function getAprRankingReason(
   lowestAprEntry: ComparedOffer,
 ): AprRankingReason | null {
   if (hasMixedCurrencies(entries)) return 'CURRENCIES_DIFFER';
-  if (new Set(entries.map(({ offer }) => offer.amount)).size > 1) return 'AMOUNTS_DIFFER';
+  if (hasDifferentAmounts(entries)) return 'AMOUNTS_DIFFER';
 
   const { entry, margin } = findLowestEntry(entries, getTotalPaid);
   return margin === 0 && getTotalPaid(entry) === getTotalPaid(lowestAprEntry) ? 'TOTALS_TIE' : null;

@@ -104,6 +104,27 @@ export class PreviewDriver {
     await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
   }
 
+  /** The taps carry their own timestamps, so a slow render between them does not separate them. */
+  async doubleTapElement(target: Locator) {
+    const box = await target.evaluate((element) => element.getBoundingClientRect());
+    const touchPoints = [{ x: box.x + box.width / 2, y: box.y + box.height / 2 }];
+    const session = await this.page.context().newCDPSession(this.page);
+    const startSeconds = Date.now() / 1000;
+    for (const timestamp of [startSeconds, startSeconds + 0.15]) {
+      await session.send('Input.dispatchTouchEvent', {
+        type: 'touchStart',
+        touchPoints,
+        timestamp,
+      });
+      await session.send('Input.dispatchTouchEvent', {
+        type: 'touchEnd',
+        touchPoints: [],
+        timestamp,
+      });
+      await this.page.waitForTimeout(RELEASE_DELAY_MS);
+    }
+  }
+
   async swipeSimulation(name: string) {
     await this.dragAcrossElement(this.getControl('button', name), 0.8, 0.4);
   }

@@ -1,6 +1,5 @@
 import { expect } from '@playwright/test';
 
-import { buildSampleSimulations } from '../../dev/sampleSimulations';
 import { test } from '../browser/previewTest';
 
 test('creates, saves, reloads, edits, compares, deletes, undoes, exports and translates', async ({
@@ -69,36 +68,4 @@ test('creates, saves, reloads, edits, compares, deletes, undoes, exports and tra
     await app.tapOption('settings.languages.es');
     await expect(page.getByRole('heading', { name: 'Ajustes' })).toBeVisible();
   });
-});
-
-test('moves the marker of the balance line with a drag', async ({ app, page }) => {
-  await app.openApp('/result?id=car-bank', { simulations: buildSampleSimulations(new Date()) });
-
-  await app.dragAcrossElement(app.getControl('slider', 'Balance by month'), 0.3, 1);
-
-  await expect(page.getByText('Balance in month 48')).toBeVisible();
-});
-
-test('scrolls to the first error on Calculate', async ({ app, page }) => {
-  await page.setViewportSize({ width: 320, height: 568 });
-  await app.openApp();
-  await app.enterOffer('MORTGAGE', { amount: '', rate: '12', term: '180' });
-  await app.tapButton('form.extraPayments.title');
-
-  await app.tapButton('form.calculate');
-
-  await expect(page.getByText('Enter an amount above 0')).toBeInViewport();
-});
-
-test('opens a sheet again after its backdrop closed it', async ({ app, page }) => {
-  const option = app.getControl('radio', 'Light');
-  await app.openApp('/settings');
-  await app.tapButton('settings.theme');
-  await option.tap({ trial: true });
-  await page.touchscreen.tap(200, 40);
-  await option.waitFor({ state: 'detached' });
-
-  await app.tapButton('settings.theme');
-
-  await expect(option).toBeInViewport();
 });

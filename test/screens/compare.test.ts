@@ -38,7 +38,7 @@ it.each([
 });
 
 it.each<[string, Partial<Offer>]>([
-  ['Above the cap', { rateValue: 35 }],
+  ['Above cap', { rateValue: 35 }],
   ['Housing cap not checked', buildMortgageFields(1_200_000_00, 120)],
 ])('shows the usury status %j', async (expectedStatus, overrides) => {
   await compareWithBase(overrides);
@@ -87,4 +87,10 @@ it('shows the extra payments behind a shorter term', async () => {
   await compareWithBase({ extraPayments: [buildExtraPayment({ amount: 300_000_00 })] });
 
   expect(screen.getByLabelText('Total extra payments, B, $300,000')).toBeVisible();
+});
+
+it('shows the amounts when they differ', async () => {
+  await compareWithBase({ amount: 600_000_00 });
+
+  expect(screen.getByLabelText('Amount, B, $600,000')).toBeVisible();
 });

@@ -67,6 +67,14 @@ describe('the form of a personal loan', () => {
     expect(screen.getByText('The cap is 2.16% MN as of Dec 1, 2026.')).toBeVisible();
   });
 
+  it('offers to read a very low annual rate as monthly', async () => {
+    fillField('Interest rate', '2,09');
+
+    await pressButton('Is this a monthly rate?');
+
+    expect(screen.getByText('Real APR 28.17%')).toBeVisible();
+  });
+
   it('shows no NaN or Infinity for a pasted rate of 300 digits', async () => {
     fillField('Interest rate', '9'.repeat(300));
 

@@ -84,6 +84,15 @@ describe('a filled form', () => {
     },
   );
 
+  it('can be reached again by going back from Result', async () => {
+    await pressButton('Calculate');
+    await pressButton('Back');
+
+    await pressButton('Back to the form');
+
+    expect(getField('Loan amount')).toHaveDisplayValue('10,000,000');
+  });
+
   it('keeps its figures when the language changes', async () => {
     await visitByDeepLink('/settings', () => selectFromSheet('Language', 'Español'));
 

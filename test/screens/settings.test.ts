@@ -101,7 +101,7 @@ describe('the cap', () => {
     await saveColombianCap('23,5');
     await openTab('History');
 
-    expect(getControl('button', 'Car')).toHaveAccessibleName(/Above the cap$/);
+    expect(getControl('button', 'Car')).toHaveAccessibleName(/Above cap$/);
   });
 
   it('resets to the bundled one', async () => {

@@ -23,6 +23,7 @@ export const FORM_STATES: Record<string, ScreenState> = {
   picker: { path: '/product-picker' },
   'form-empty': { enterState: (app) => app.openForm('PERSONAL_LOAN') },
   'form-usury': { capturesFullHeight: true, enterState: (app) => enterLoan(app, '35') },
+  'form-monthly-rate': { enterState: (app) => enterLoan(app, '1,8') },
   'form-single-payment': {
     async enterState(app) {
       await app.openForm('SINGLE_CARD');

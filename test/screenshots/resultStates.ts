@@ -70,6 +70,13 @@ export const RESULT_STATES: Record<string, ScreenState> = {
       await app.tapButton('result.addToComparison');
     },
   },
+  'result-discard': {
+    async enterState(app) {
+      await app.enterOffer('PERSONAL_LOAN', { amount: '10000000', rate: '24', term: '12' });
+      await app.tapButton('form.calculate');
+      await app.tapButton('common.back');
+    },
+  },
   'result-save-failed': {
     ...createSampleState('car-bank'),
     async enterState(app) {

@@ -41,6 +41,14 @@ describe('solveRate', () => {
     expect(solveRate(buildOffer({ amount: 1_500_000_00 }), 165_000_00, 100)).toBeCloseTo(70.63, 2);
   });
 
+  it('finds a rate at which the total is 12 × 165,000', () => {
+    const offer = buildOffer({ amount: 1_500_000_00 });
+
+    const rateValue = solveRate(offer, 165_000_00, 100) ?? NaN;
+
+    expect(buildPaymentPlan({ ...offer, rateValue }, 100).totalPaid).toBe(1_980_000_00);
+  });
+
   it('returns null when the payments total less than the amount', () => {
     expect(solveRate(buildOffer({ amount: 1_500_000_00 }), 100_000_00, 100)).toBeNull();
   });
