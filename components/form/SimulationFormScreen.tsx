@@ -1,11 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { AdvanceFeeField } from './AdvanceFeeField';
-import { AmountFields } from './AmountFields';
 import { LiveResultFooter } from './LiveResultFooter';
-import { NameAndDateFields } from './NameAndDateFields';
-import { OptionalSections } from './OptionalSections';
-import { RateAndTermFields } from './RateAndTermFields';
+import { OfferFields } from './OfferFields';
 import { useDraftSlice } from './useDraftSlice';
 import { useOpenResult } from './useOpenResult';
 import { useAppContext } from '../../hooks/useAppContext';
@@ -45,11 +41,7 @@ export function SimulationFormScreen(): ReactElement {
         failedSubmitCount={failedSubmitCount}
         footer={<LiveResultFooter onCalculate={submitDraft} />}
       >
-        <AmountFields />
-        {product !== 'SINGLE_CARD' && <RateAndTermFields />}
-        {product === 'CASH_ADVANCE' && <AdvanceFeeField />}
-        <NameAndDateFields />
-        <OptionalSections />
+        <OfferFields product={product} />
       </FormLayout>
       <DiscardSheet guard={discardGuard} isNewSimulation={!isSaved} />
     </Screen>
