@@ -20,6 +20,8 @@ import { Caption, Typography } from '../ui/Typography';
 
 /** In a narrower window, or with larger text, the figures need the icon's room. */
 const MIN_WIDTH_FOR_ICON = 350;
+/** Beside the installment, a longer name would wrap to more than two lines. */
+const MAX_INLINE_NAME_LENGTH = 36;
 
 type Props = TouchableProps & {
   simulation: Simulation;
@@ -64,7 +66,10 @@ export function SimulationRow({ simulation, leading, ...touchableProps }: Props)
           </View>
         )}
         <View className="flex-1 gap-px">
-          <LabeledValue label={<Typography variant="row">{name}</Typography>}>
+          <LabeledValue
+            label={<Typography variant="row">{name}</Typography>}
+            isStacked={name.length > MAX_INLINE_NAME_LENGTH}
+          >
             <NumericText variant="row" textAlign="right">
               {installment}
             </NumericText>
