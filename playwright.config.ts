@@ -26,7 +26,7 @@ export default defineConfig({
   projects: [
     { name: 'e2e', testDir: 'test/e2e' },
     { name: 'screenshots', testDir: 'test/screenshots' },
-    { name: 'bench', testDir: 'bench' },
+    { name: 'bench', testDir: 'bench', timeout: 300_000 },
   ],
   webServer: {
     command: `npx sirv dev/dist --single --quiet --host ${PREVIEW_HOST} --port ${PREVIEW_PORT}`,

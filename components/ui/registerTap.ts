@@ -1,6 +1,6 @@
 import type { NativeTouchEvent } from 'react-native';
 
-const DOUBLE_TAP_TIMEOUT_MS = 400;
+export const DOUBLE_TAP_TIMEOUT_MS = 400;
 const DOUBLE_TAP_RADIUS = 20;
 
 type Tap = Pick<NativeTouchEvent, 'pageX' | 'pageY' | 'timestamp'>;

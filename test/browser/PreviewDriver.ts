@@ -1,5 +1,6 @@
 import type { Locator, Page } from '@playwright/test';
 
+import { DOUBLE_TAP_TIMEOUT_MS } from '../../components/ui/registerTap';
 import type { TextKey } from '../../lib/i18n/catalogue';
 import type { Localizer } from '../../lib/i18n/localizer';
 import type { Product } from '../../lib/simulation/products';
@@ -46,16 +47,22 @@ export class PreviewDriver {
     return this.page.getByText(text).filter({ visible: true }).last();
   }
 
+  /** Waits first, because the app ignores a tap that closely follows another at the same point. */
+  async tapElement(target: Locator) {
+    await this.page.waitForTimeout(DOUBLE_TAP_TIMEOUT_MS);
+    await target.tap();
+  }
+
   async tapButton(textKey: TextKey, parameters?: Record<string, string | number>) {
-    await this.getControl('button', this.getText(textKey, parameters)).tap();
+    await this.tapElement(this.getControl('button', this.getText(textKey, parameters)));
   }
 
   async tapOption(textKey: TextKey, parameters?: Record<string, string | number>) {
-    await this.getControl('radio', this.getText(textKey, parameters)).tap();
+    await this.tapElement(this.getControl('radio', this.getText(textKey, parameters)));
   }
 
   async openTab(textKey: TextKey) {
-    await this.getControl('tab', this.getText(textKey)).tap();
+    await this.tapElement(this.getControl('tab', this.getText(textKey)));
   }
 
   async fillField(textKey: TextKey, text: string) {
@@ -79,7 +86,7 @@ export class PreviewDriver {
 
   async selectSimulations(names: string[]) {
     await this.tapButton('compare.title');
-    for (const name of names) await this.getControl('checkbox', name).tap();
+    for (const name of names) await this.tapElement(this.getControl('checkbox', name));
   }
 
   async compareSimulations(names: string[]) {
@@ -106,6 +113,7 @@ export class PreviewDriver {
 
   /** The taps carry their own timestamps, so a slow render between them does not separate them. */
   async doubleTapElement(target: Locator) {
+    await this.page.waitForTimeout(DOUBLE_TAP_TIMEOUT_MS);
     const box = await target.evaluate((element) => element.getBoundingClientRect());
     const touchPoints = [{ x: box.x + box.width / 2, y: box.y + box.height / 2 }];
     const session = await this.page.context().newCDPSession(this.page);

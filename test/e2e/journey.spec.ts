@@ -28,7 +28,7 @@ test('creates, saves, reloads, edits, compares, deletes, undoes, exports and tra
   });
 
   await test.step('edit', async () => {
-    await app.getControl('button', 'Credit union').tap();
+    await app.tapElement(app.getControl('button', 'Credit union'));
     await app.tapButton('result.edit');
     await app.fillField('form.rate', '20');
     await app.tapButton('form.calculate');
@@ -52,7 +52,7 @@ test('creates, saves, reloads, edits, compares, deletes, undoes, exports and tra
   });
 
   await test.step('export', async () => {
-    await app.getControl('button', 'Bank').tap();
+    await app.tapElement(app.getControl('button', 'Bank'));
     const [planPage] = await Promise.all([
       page.waitForEvent('popup'),
       app.tapButton('result.exportPdf'),

@@ -102,7 +102,7 @@ export const FORM_STATES: Record<string, ScreenState> = {
     async enterState(app) {
       await app.tapButton('result.edit');
       await app.tapButton('form.extraPayments.title');
-      await app.getVisibleText(app.getText('extraPaymentModes.SHORTEN_TERM.name')).tap();
+      await app.tapElement(app.getVisibleText(app.getText('extraPaymentModes.SHORTEN_TERM.name')));
     },
   },
   'finder-rate': { enterState: (app) => enterQuote(app, '165.000') },

@@ -56,7 +56,7 @@ export const TAB_STATES: Record<string, ScreenState> = {
     async enterState(app) {
       await app.selectSimulations([CAR_NAMES[1], CAR_NAMES[2], 'Televisor']);
       await app.openTab('tabs.home');
-      await app.getControl('button', CAR_NAMES[0]).tap();
+      await app.tapElement(app.getControl('button', CAR_NAMES[0]));
       await app.tapButton('result.addToComparison');
     },
   },
@@ -85,7 +85,7 @@ export const TAB_STATES: Record<string, ScreenState> = {
           throw new Error('injected render error');
         };
       });
-      await app.getControl('button', CAR_NAMES[0]).tap();
+      await app.tapElement(app.getControl('button', CAR_NAMES[0]));
     },
   },
 };
