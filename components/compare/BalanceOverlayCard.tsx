@@ -11,8 +11,7 @@ import { LineChart } from '../charts/LineChart';
 import { LineSwatch } from '../charts/LineSwatch';
 import type { LineSeries } from '../charts/SeriesLines';
 import { Card } from '../ui/Card';
-import { LabeledValue } from '../ui/LabeledValue';
-import { NumericText } from '../ui/NumericText';
+import { LabeledAmount } from '../ui/LabeledAmount';
 import { Caption } from '../ui/Typography';
 
 /** Mixed currencies share no scale, so each series is divided by its starting balance. */
@@ -58,11 +57,7 @@ export function BalanceOverlayCard({ columns }: Props): ReactElement {
         <View key={id} accessible className="flex-row items-center gap-2">
           <LineSwatch {...COMPARISON_LINE_STYLES[index]} />
           <View className="flex-1">
-            <LabeledValue label={<Caption color="textSecondary">{name}</Caption>}>
-              <NumericText variant="row" textAlign="right">
-                {amount}
-              </NumericText>
-            </LabeledValue>
+            <LabeledAmount label={name} amount={amount} />
           </View>
         </View>
       ))}

@@ -10,6 +10,7 @@ import { TextField } from '../ui/TextField';
 
 export function NameAndDateFields(): ReactElement {
   const { getText } = useLocalizer();
+  const product = useDraftSlice((draft) => draft.product);
   const startDate = useDraftSlice((draft) => draft.startDate);
   const updateDraft = useDraftStore((state) => state.updateDraft);
   return (
@@ -26,7 +27,7 @@ export function NameAndDateFields(): ReactElement {
         )}
       </DraftField>
       <DateField
-        label={getText('form.startDate')}
+        label={getText(`products.${product}.dateLabel`)}
         value={startDate}
         onChange={(date) => updateDraft({ startDate: date })}
       />

@@ -25,6 +25,7 @@ export function AprStatistic({
       <Statistic
         label={getText('figures.realApr')}
         value={formatAprWithUnit(plan.aprPercent)}
+        note={plan.aprPercent === null ? getText('figures.aprNotComputed') : undefined}
         onInfoPress={sheet.onOpen}
       />
       <Sheet disclosure={sheet} title={getText('result.aprInfoTitle')}>

@@ -4,8 +4,7 @@ import { View } from 'react-native';
 
 import type { CostSegment } from '../../lib/descriptions/listCostSegments';
 import { joinAccessibilityLabel } from '../../lib/i18n/joinTexts';
-import { LabeledValue } from '../ui/LabeledValue';
-import { NumericText } from '../ui/NumericText';
+import { LabeledAmount } from '../ui/LabeledAmount';
 import { Swatch } from '../ui/Swatch';
 import { Touchable } from '../ui/Touchable';
 import { Caption } from '../ui/Typography';
@@ -29,11 +28,7 @@ export function CostLegendRow({
     >
       <Swatch color={color} />
       <View className="flex-1">
-        <LabeledValue label={<Caption color="textSecondary">{label}</Caption>}>
-          <NumericText variant="row" textAlign="right">
-            {amountText}
-          </NumericText>
-        </LabeledValue>
+        <LabeledAmount label={label} amount={amountText} />
       </View>
       <Caption className="min-w-11 text-right">{shareText}</Caption>
     </Touchable>

@@ -10,8 +10,7 @@ import { joinDetails } from '../../lib/i18n/joinTexts';
 import { listLoanYears } from '../../lib/loan/planBreakdown';
 import { ChipGroup } from '../ui/ChipGroup';
 import { Icon } from '../ui/Icon';
-import { LabeledValue } from '../ui/LabeledValue';
-import { NumericText } from '../ui/NumericText';
+import { LabeledAmount } from '../ui/LabeledAmount';
 import { RowGroup } from '../ui/RowGroup';
 import { Caption } from '../ui/Typography';
 
@@ -38,14 +37,20 @@ export function ScheduleView({
           onSelect={setYearIndex}
         />
       )}
+      <Caption className="px-1">
+        {joinDetails(
+          getText('table.amountsIn', { currency: offer.currency }),
+          getText('table.scrollHint'),
+        )}
+      </Caption>
       <RowGroup>
         {yearIndex === 0 && plan.totalUpfrontFees > 0 && (
           <View accessible className="p-3">
-            <LabeledValue label={<Caption>{getText('table.upfrontFees')}</Caption>}>
-              <NumericText variant="captionStrong" textAlign="right">
-                {formatExactMoney(plan.totalUpfrontFees)}
-              </NumericText>
-            </LabeledValue>
+            <LabeledAmount
+              label={getText('table.upfrontFees')}
+              amount={formatExactMoney(plan.totalUpfrontFees)}
+              amountVariant="captionStrong"
+            />
           </View>
         )}
         <View className="flex-row">
@@ -54,12 +59,6 @@ export function ScheduleView({
         </View>
       </RowGroup>
       <View className="flex-row flex-wrap gap-x-4 px-1">
-        <Caption>
-          {joinDetails(
-            getText('table.amountsIn', { currency: offer.currency }),
-            getText('table.scrollHint'),
-          )}
-        </Caption>
         {listUsedMarkers(table.lines).map((marker) => (
           <View key={marker} className="flex-row items-center gap-1">
             <Icon {...MARKER_ICONS[marker]} />

@@ -18,7 +18,7 @@ export function TotalsCard({ analysis, localizer }: AnalysisProps): ReactElement
   const { plan } = analysis;
   const { getText, formatMoney } = localizer;
   const headline = describeHeadline(analysis, localizer);
-  const aprNote = describeApr(analysis, localizer);
+  const aprNote = plan.aprPercent === null ? null : describeApr(analysis, localizer);
 
   return (
     <Card>

@@ -13,15 +13,12 @@ import type { Simulation } from '../../lib/simulation/simulation';
 import { getUsuryStatus } from '../../lib/simulation/usuryStatus';
 import { Icon } from '../ui/Icon';
 import { IconTile } from '../ui/IconTile';
-import { LabeledValue } from '../ui/LabeledValue';
-import { NumericText } from '../ui/NumericText';
+import { LabeledAmount } from '../ui/LabeledAmount';
 import { Touchable, type TouchableProps } from '../ui/Touchable';
-import { Caption, Typography } from '../ui/Typography';
+import { Caption } from '../ui/Typography';
 
 /** In a narrower window, or with larger text, the figures need the icon's room. */
 const MIN_WIDTH_FOR_ICON = 350;
-/** Beside the installment, a longer name would wrap to more than two lines. */
-const MAX_INLINE_NAME_LENGTH = 36;
 
 type Props = TouchableProps & {
   simulation: Simulation;
@@ -40,12 +37,14 @@ export function SimulationRow({ simulation, leading, ...touchableProps }: Props)
   const usuryStatus = getUsuryStatus(simulation, resultSummary, usuryCapAE);
   const usuryIcon = USURY_ICONS[usuryStatus];
   const subtitle = describeOffer(simulation, localizer);
-  const installment = formatMoney(roundToIncrement(resultSummary.installment, roundingIncrement));
+  // A single payment's installment equals its amount, which the subtitle already shows.
+  const paymentKey = product === 'SINGLE_CARD' ? 'totalPaid' : 'installment';
+  const payment = formatMoney(roundToIncrement(resultSummary[paymentKey], roundingIncrement));
   const apr = formatApr(resultSummary.aprPercent);
   const accessibilityLabel = joinAccessibilityLabel(
     name,
     subtitle,
-    `${getText('figures.installment')} ${installment}`,
+    `${getText(`figures.${paymentKey}`)} ${payment}`,
     `${getText('figures.realApr')} ${apr}`,
     usuryIcon && getText(`usury.statuses.${usuryStatus}`),
   );
@@ -66,15 +65,13 @@ export function SimulationRow({ simulation, leading, ...touchableProps }: Props)
           </View>
         )}
         <View className="flex-1 gap-px">
-          <LabeledValue
-            label={<Typography variant="row">{name}</Typography>}
-            isStacked={name.length > MAX_INLINE_NAME_LENGTH}
-          >
-            <NumericText variant="row" textAlign="right">
-              {installment}
-            </NumericText>
-          </LabeledValue>
-          <View className="flex-row flex-wrap justify-end gap-x-1">
+          <LabeledAmount
+            label={name}
+            labelVariant="row"
+            labelColor="textPrimary"
+            amount={payment}
+          />
+          <View className="flex-row flex-wrap gap-x-1">
             <Caption className="shrink grow">{subtitle}</Caption>
             <View className="flex-row items-center gap-1">
               {usuryIcon && <Icon {...usuryIcon} size={13} />}

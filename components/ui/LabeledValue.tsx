@@ -16,7 +16,7 @@ type Props = {
 export function LabeledValue({ label, isStacked, children }: Props): ReactElement {
   const minLabelWidth = MIN_LABEL_WIDTH * useFontScale('row');
   return (
-    <View className="flex-row flex-wrap items-center justify-end gap-x-2">
+    <View className="flex-row flex-wrap items-center gap-x-2">
       <View
         className="min-w-[40%] shrink grow"
         style={{ flexBasis: isStacked ? '100%' : minLabelWidth }}

@@ -51,7 +51,7 @@ export function StatisticGrid({ children }: { children: ReactNode }): ReactEleme
   return (
     <View className="-mr-2 flex-row flex-wrap gap-y-3">
       {Children.map(Children.toArray(children), (child) => (
-        <View className="min-w-[50%] max-w-full pr-2">{child}</View>
+        <View className="min-w-[48%] max-w-full pr-2">{child}</View>
       ))}
     </View>
   );

@@ -7,7 +7,12 @@ import type { LoanEvent } from '../loan/loanEvents';
 import type { ExtraPayment, Fee, RateChange } from '../loan/types';
 import { ADVANCE_FEE_ID } from '../simulation/simulation';
 
-type EventDescription = Readonly<{ title: string; detail: string }>;
+type EventDescription = Readonly<{
+  title: string;
+  /** Replaces `title` inside a sentence, where no heading gives the kind of event. */
+  phrase: string;
+  detail: string;
+}>;
 
 /** Returns the user's label, or a translated name for a fee that has none. */
 export function getFeeName(fee: Fee, { getText }: Localizer): string {
@@ -41,8 +46,10 @@ function describeFee(fee: Fee, localizer: MarketLocalizer): EventDescription {
   const minimum =
     fee.minimumAmount !== null &&
     getText('events.minimum', { amount: formatExactMoney(fee.minimumAmount) });
+  const title = getFeeName(fee, localizer);
   return {
-    title: getFeeName(fee, localizer),
+    title,
+    phrase: title,
     detail: joinDetails(
       getText(`feeKinds.${fee.kind}.value`, { value }),
       minimum,
@@ -52,8 +59,10 @@ function describeFee(fee: Fee, localizer: MarketLocalizer): EventDescription {
 }
 
 function describeRateChange(change: RateChange, localizer: Localizer): EventDescription {
+  const title = localizer.formatRate(change);
   return {
-    title: localizer.formatRate(change),
+    title,
+    phrase: localizer.getText('events.rateChangePhrase', { rate: title }),
     detail: localizer.getText('events.fromMonth', { month: change.fromMonth }),
   };
 }
@@ -63,11 +72,13 @@ function describeExtraPayment(payment: ExtraPayment, localizer: MarketLocalizer)
   const { month, intervalMonths } = payment;
   const amount = localizer.formatExactMoney(payment.amount);
   const toMonth = intervalMonths === null ? month : payment.toMonth;
+  const title =
+    intervalMonths === null
+      ? amount
+      : getText('events.recurringAmount', { amount, count: intervalMonths });
   return {
-    title:
-      intervalMonths === null
-        ? amount
-        : getText('events.recurringAmount', { amount, count: intervalMonths }),
+    title,
+    phrase: getText('events.extraPaymentPhrase', { amount: title }),
     detail: joinDetails(
       getText(`extraPaymentModes.${payment.mode}.name`),
       describeMonthRange(month, toMonth, localizer),

@@ -20,7 +20,7 @@ export function createIgnoredEventsNotice(
   const listedEvents = ignoredEvents
     .slice(0, MAX_LISTED_EVENT_COUNT)
     .map((event) => describeEvent(event, localizer))
-    .map(({ title, detail }) => `${title} (${detail})`);
+    .map(({ phrase, detail }) => `${phrase} (${detail})`);
   const unlistedCount = ignoredEvents.length - listedEvents.length;
   const events = joinPhrases(
     listedEvents.join('; '),

@@ -70,7 +70,7 @@ function listTerms({ offer, plan }: OfferAnalysis, localizer: MarketLocalizer): 
     { label: getText('figures.amount'), value: formatExactMoney(offer.amount) },
     ...listUpfrontFigures(plan, localizer),
     ...(offer.product === 'SINGLE_CARD' ? [] : repaymentTerms),
-    { label: getText('form.startDate'), value: formatDate(offer.startDate) },
+    { label: getText(`products.${offer.product}.dateLabel`), value: formatDate(offer.startDate) },
   ];
 }
 

@@ -42,7 +42,7 @@ describe('the form of a personal loan', () => {
   });
 
   it.each([
-    ['Loan amount', '20 mil', 'Use only digits, points and commas, with no words.'],
+    ['Loan amount', '20 mil', 'Use only digits, commas and periods.'],
     ['Loan amount', '100,000,000,001', 'Enter an amount above 0 and up to $100,000,000,000.'],
     ['Interest rate', '201', 'Enter a rate from 0 to 200.00% AE.'],
     ['Term', '121', 'Enter a whole number of months from 1 to 120.'],

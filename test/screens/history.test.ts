@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { buildSimulation } from '../../dev/builders';
+import { buildFee, buildSimulation } from '../../dev/builders';
 import { renderApp } from '../support/renderApp';
 import {
   advanceTime,
@@ -52,6 +52,21 @@ it('shows the product, amount, installment and APR of a simulation', async () =>
   expect(getControl('button', 'Moto')).toHaveAccessibleName(
     'Moto, Loan · $10,000,000, Installment $934,525, Real APR 24.00%',
   );
+});
+
+it('shows the total with fees for a single payment', async () => {
+  await renderHistory([
+    buildSimulation({
+      name: 'Groceries',
+      product: 'SINGLE_CARD',
+      amount: 500_000_00,
+      rateValue: 0,
+      termMonths: 1,
+      fees: [buildFee({ value: 25_000_00 })],
+    }),
+  ]);
+
+  expect(getControl('button', 'Groceries')).toHaveAccessibleName(/Total paid \$525,000/);
 });
 
 it('mounts a bounded number of 1,000 rows', async () => {

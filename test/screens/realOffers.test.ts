@@ -124,7 +124,7 @@ it('shows the falling installment of a card purchase in equal parts of principal
   await pressButton('Calculate');
 
   expect(screen.getByText('$150,186')).toBeVisible();
-  expect(screen.getByText('Falls to $102,091 by month 24')).toBeVisible();
+  expect(screen.getByText('The installment falls to $102,091 by month 24')).toBeVisible();
 });
 
 // Source: the tests of cfpb/amortize, in publishedLoans.ts.

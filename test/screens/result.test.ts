@@ -22,9 +22,9 @@ const SINGLE_PAYMENT: Partial<Offer> = {
 
 it.each<[string, Partial<Offer>]>([
   ['With fees you pay $944,525 the first month', { fees: [buildFee()] }],
-  ['Changes to $947,278 from month 7', { rateChanges: [buildRateChange()] }],
+  ['The installment changes to $947,278 from month 7', { rateChanges: [buildRateChange()] }],
   [
-    'Not applied: 30.00% AE (from month 11).',
+    'Not applied: the rate change to 30.00% AE (from month 11).',
     { extraPayments: [buildExtraPayment()], rateChanges: [buildRateChange({ fromMonth: 11 })] },
   ],
   ['Housing cap not checked', buildMortgageFields(100_000_000_00, 180)],
@@ -33,11 +33,11 @@ it.each<[string, Partial<Offer>]>([
     { ...US_MARKET_FIELDS, rateValue: 40 },
   ],
   [
-    'Changes to $947,278 in month 7, and again later',
+    'The installment changes to $947,278 in month 7, and again later',
     { rateChanges: [buildRateChange(), buildRateChange({ fromMonth: 9, rateValue: 10 })] },
   ],
   [
-    'Rises as high as $121,000 in month 4',
+    'The installment rises as high as $121,000 in month 4',
     {
       amount: 2_400_000_00,
       rateValue: 0,

@@ -36,7 +36,7 @@ describe('a loan over 36 months', () => {
 
     await pressButtonTwice('Apply');
 
-    expect(screen.getByText('Plus $40,000 extra every month')).toBeVisible();
+    expect(screen.getByText('Plus an extra payment of $40,000 a month')).toBeVisible();
   });
 });
 

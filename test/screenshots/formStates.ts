@@ -68,7 +68,10 @@ export const FORM_STATES: Record<string, ScreenState> = {
     enterState: (app) => app.tapButton('result.edit'),
   },
   'form-discard': { enterState: (app) => enterLoan(app).then(() => app.tapButton('common.back')) },
-  'form-date': { enterState: (app) => enterLoan(app).then(() => app.tapButton('form.startDate')) },
+  'form-date': {
+    enterState: (app) =>
+      enterLoan(app).then(() => app.tapButton('products.PERSONAL_LOAN.dateLabel')),
+  },
   'form-amortization': {
     enterState: (app) => enterLoan(app).then(() => app.tapButton('form.amortizationSystem')),
   },

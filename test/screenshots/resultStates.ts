@@ -8,7 +8,7 @@ import {
 } from '../../dev/builders';
 import type { Offer } from '../../lib/simulation/simulation';
 import type { PreviewDriver } from '../browser/PreviewDriver';
-import { OFFER_WITHOUT_APR } from '../fixtures/extremeOffers';
+import { buildMortgageFields, OFFER_WITHOUT_APR } from '../fixtures/extremeOffers';
 import { OUTDATED_CAP_TIME } from '../fixtures/time';
 
 function createSampleState(id: string): ScreenState {
@@ -30,7 +30,7 @@ const LARGEST_STATE: ScreenState = { path: '/result?id=largest', storedData: LAR
 
 export const RESULT_STATES: Record<string, ScreenState> = {
   result: { ...createSampleState('car-bank'), capturesFullHeight: true },
-  'result-360-rows': { ...createSampleState('first-home'), capturesFullHeight: true },
+  'result-us-mortgage': { ...createSampleState('first-home'), capturesFullHeight: true },
   'result-largest': { ...LARGEST_STATE, capturesFullHeight: true },
   'result-one-row': { ...createSampleState('groceries'), enterState: openTable },
   'result-equal-principal': createSampleState('television'),
@@ -43,12 +43,22 @@ export const RESULT_STATES: Record<string, ScreenState> = {
     termMonths: 36,
     fees: [buildFee({ kind: 'ONE_TIME_PCT', value: 5, fromMonth: 0 })],
   }),
-  'result-ignored-events': createOfferState({
-    extraPayments: [buildExtraPayment()],
-    rateChanges: [buildRateChange({ fromMonth: 11 })],
-  }),
+  'result-ignored-events': {
+    ...createOfferState({
+      extraPayments: [buildExtraPayment()],
+      rateChanges: [buildRateChange({ fromMonth: 11 })],
+    }),
+    capturesFullHeight: true,
+  },
   'result-without-apr': createOfferState(OFFER_WITHOUT_APR),
   'result-table': { ...createSampleState('car-bank'), enterState: openTable },
+  'result-360-rows': {
+    ...createOfferState(buildMortgageFields(300_000_000_00, 360)),
+    async enterState(app) {
+      await openTable(app);
+      await app.tapOption('charts.year', { year: 30 });
+    },
+  },
   'result-table-markers': { ...createSampleState('apartment'), enterState: openTable },
   'result-table-largest': { ...LARGEST_STATE, enterState: openTable },
   'result-apr-info': {
