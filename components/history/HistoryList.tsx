@@ -25,12 +25,15 @@ export const HistoryList = memo(function HistoryList({
   const today = useToday();
   const simulations = useSimulationStore((state) => state.simulations);
   const searchIndex = useMemo(() => indexSimulations(simulations, today), [simulations, today]);
+  const entries = searchHistory(searchIndex, query);
+  const unmatchedCount = simulations.length - entries.length;
 
   return (
     <FlatList
-      // A new query starts at the top, and mounts one screen of rows before the rest.
-      key={query}
-      data={searchHistory(searchIndex, query)}
+      // New matches start at the top, and mount one screen of rows before the rest. Neither a
+      // deletion nor a keystroke that keeps the same matches changes the key.
+      key={unmatchedCount}
+      data={entries}
       keyExtractor={(entry) => entry.simulation.id}
       renderItem={renderEntry}
       initialNumToRender={ROWS_PER_SCREEN}

@@ -77,6 +77,16 @@ it('mounts a bounded number of 1,000 rows', async () => {
 });
 
 describe('search', () => {
+  it('keeps a row mounted when a keystroke leaves the matches unchanged', async () => {
+    await renderHistory();
+    typeText('Search by name', 'mot');
+    const row = getControl('button', 'Moto');
+
+    typeText('Search by name', 'moto');
+
+    expect(row).toBeOnTheScreen();
+  });
+
   it.each(['credito', 'CRÉD', ' dito '])('finds "Crédito" by %j', async (query) => {
     await renderHistory();
 
