@@ -8,6 +8,7 @@ import { useMarketLocalizer } from '../../hooks/useLocalizer';
 import { useMarketRule } from '../../hooks/useMarketRule';
 import { describeOffer } from '../../lib/descriptions/describeOffer';
 import { joinAccessibilityLabel } from '../../lib/i18n/joinTexts';
+import { buildPaymentPlan } from '../../lib/loan/buildPaymentPlan';
 import { roundToIncrement } from '../../lib/loan/money';
 import type { Simulation } from '../../lib/simulation/simulation';
 import { getUsuryStatus } from '../../lib/simulation/usuryStatus';
@@ -26,7 +27,7 @@ type Props = TouchableProps & {
   leading?: ReactNode;
 };
 
-/** A saved simulation in a list. It reads the cached summary, and runs no calculation. */
+/** A saved simulation in a list. It reads the cached summary, and calculates only a one-row plan. */
 export function SimulationRow({ simulation, leading, ...touchableProps }: Props): ReactElement {
   const localizer = useMarketLocalizer(simulation.marketCode);
   const { getText, formatMoney, formatApr, roundingIncrement } = localizer;
@@ -39,7 +40,11 @@ export function SimulationRow({ simulation, leading, ...touchableProps }: Props)
   const subtitle = describeOffer(simulation, localizer);
   // A single payment's installment equals its amount, which the subtitle already shows.
   const paymentKey = product === 'SINGLE_CARD' ? 'totalPaid' : 'installment';
-  const payment = formatMoney(roundToIncrement(resultSummary[paymentKey], roundingIncrement));
+  const payment = formatMoney(
+    paymentKey === 'totalPaid'
+      ? buildPaymentPlan(simulation, roundingIncrement).totalPaid
+      : roundToIncrement(resultSummary.installment, roundingIncrement),
+  );
   const apr = formatApr(resultSummary.aprPercent);
   const accessibilityLabel = joinAccessibilityLabel(
     name,

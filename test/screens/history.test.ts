@@ -54,19 +54,39 @@ it('shows the product, amount, installment and APR of a simulation', async () =>
   );
 });
 
+const SINGLE_PAYMENT_FIELDS = {
+  name: 'Groceries',
+  product: 'SINGLE_CARD',
+  rateValue: 0,
+  termMonths: 1,
+} as const;
+
 it('shows the total with fees for a single payment', async () => {
   await renderHistory([
     buildSimulation({
-      name: 'Groceries',
-      product: 'SINGLE_CARD',
+      ...SINGLE_PAYMENT_FIELDS,
       amount: 500_000_00,
-      rateValue: 0,
-      termMonths: 1,
       fees: [buildFee({ value: 25_000_00 })],
     }),
   ]);
 
   expect(getControl('button', 'Groceries')).toHaveAccessibleName(/Total paid \$525,000/);
+});
+
+it("rounds a single payment's total as Result does", async () => {
+  // Fees of 400.06 and 3,000.45 round to 3,400; the exact total of 103,415.51 would round up.
+  await renderHistory([
+    buildSimulation({
+      ...SINGLE_PAYMENT_FIELDS,
+      amount: 100_015_00,
+      fees: [
+        buildFee({ kind: 'PCT_BALANCE', value: 0.4 }),
+        buildFee({ kind: 'ONE_TIME_PCT', value: 3, fromMonth: 0 }),
+      ],
+    }),
+  ]);
+
+  expect(getControl('button', 'Groceries')).toHaveAccessibleName(/Total paid \$103,415/);
 });
 
 it('mounts a bounded number of 1,000 rows', async () => {
