@@ -13,11 +13,10 @@ const PARAGRAPH_KEYS: Record<MarketCode, TextKey[]> = {
   US: ['result.aprInfoCost', 'result.aprInfoUse', 'result.aprInfoUs'],
 };
 
+type Props = AnalysisProps & { note: string | null };
+
 /** The real APR, and the sheet that explains it. */
-export function AprStatistic({
-  analysis: { offer, plan },
-  localizer,
-}: AnalysisProps): ReactElement {
+export function AprStatistic({ analysis: { offer, plan }, localizer, note }: Props): ReactElement {
   const { getText, formatAprWithUnit } = localizer;
   const sheet = useDisclosure();
   return (
@@ -25,7 +24,7 @@ export function AprStatistic({
       <Statistic
         label={getText('figures.realApr')}
         value={formatAprWithUnit(plan.aprPercent)}
-        note={plan.aprPercent === null ? getText('figures.aprNotComputed') : undefined}
+        note={note ?? undefined}
         onInfoPress={sheet.onOpen}
       />
       <Sheet disclosure={sheet} title={getText('result.aprInfoTitle')}>

@@ -18,7 +18,8 @@ export function TotalsCard({ analysis, localizer }: AnalysisProps): ReactElement
   const { plan } = analysis;
   const { getText, formatMoney } = localizer;
   const headline = describeHeadline(analysis, localizer);
-  const aprNote = plan.aprPercent === null ? null : describeApr(analysis, localizer);
+  const hasApr = plan.aprPercent !== null;
+  const aprNote = describeApr(analysis, localizer);
 
   return (
     <Card>
@@ -56,12 +57,12 @@ export function TotalsCard({ analysis, localizer }: AnalysisProps): ReactElement
       <View className="h-px bg-border" />
       <StatisticGrid>
         <Statistic label={getText('figures.totalPaid')} value={formatMoney(plan.totalPaid)} />
-        <AprStatistic analysis={analysis} localizer={localizer} />
+        <AprStatistic analysis={analysis} localizer={localizer} note={hasApr ? null : aprNote} />
         {listUpfrontFigures(plan, localizer).map((figure) => (
           <Statistic key={figure.label} {...figure} />
         ))}
       </StatisticGrid>
-      {aprNote !== null && <Caption color="textSecondary">{aprNote}</Caption>}
+      {hasApr && aprNote !== null && <Caption color="textSecondary">{aprNote}</Caption>}
     </Card>
   );
 }

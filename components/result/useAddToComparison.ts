@@ -37,7 +37,7 @@ export function useAddToComparison({
   const otherIds = otherSimulations.map(({ id }) => id);
 
   // Runs after the save; `saveStatus` is the value from before it.
-  function compareIds(ids: string[]): void {
+  function setComparedIds(ids: string[]): void {
     const wasSaved = saveStatus === 'SAVED';
     const confirmation = getText(wasSaved ? 'result.added' : 'result.savedAndAdded');
     replaceSelection(ids);
@@ -53,16 +53,16 @@ export function useAddToComparison({
     addOffer() {
       const isSelectionFull = otherIds.length === MAX_COMPARISON_SIZE;
       void saveOffer(
-        isSelectionFull ? replaceSheet.onOpen : () => compareIds([...otherIds, offer.id]),
+        isSelectionFull ? replaceSheet.onOpen : () => setComparedIds([...otherIds, offer.id]),
       );
     },
     addOfferAsCopy() {
       const copyIdentity = createCopyIdentity(offer, simulations);
-      void saveOffer(() => compareIds([offer.id, copyIdentity.id]), copyIdentity);
+      void saveOffer(() => setComparedIds([offer.id, copyIdentity.id]), copyIdentity);
     },
     replaceSimulation(replacedId) {
       replaceSheet.onClose();
-      compareIds([...otherIds.filter((id) => id !== replacedId), offer.id]);
+      setComparedIds([...otherIds.filter((id) => id !== replacedId), offer.id]);
     },
   };
 }

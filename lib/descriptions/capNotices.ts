@@ -3,7 +3,7 @@ import { joinPhrases } from '../i18n/joinTexts';
 import type { Localizer } from '../i18n/localizer';
 import { convertCap, findRateAboveCap } from '../loan/rateCap';
 import type { Rate, RateChange, RateType } from '../loan/types';
-import { type MarketRule } from '../market/marketRules';
+import type { MarketRule } from '../market/marketRules';
 import type { OfferAnalysis } from '../simulation/analyzeOffer';
 import { getUsuryStatus, isColombianMortgage } from '../simulation/usuryStatus';
 

@@ -36,7 +36,7 @@ it('returns null for identical offers', () => {
   expect(summarizeAgainstBase({})).toBeNull();
 });
 
-it('names both leaders when two totals tie below the offer with the lowest APR', () => {
+it('returns SPLIT when two totals tie below the offer with the lowest APR', () => {
   expect(summarizeAgainstBase({}, { rateValue: 23, termMonths: 60 })).toMatchObject({
     kind: 'SPLIT',
     bestOffer: { name: 'A' },

@@ -83,7 +83,7 @@ it('warns when the offer with the lowest total is above the cap', async () => {
   expect(screen.getByRole('alert')).toHaveAccessibleName(/The rate of A is above the usury cap/);
 });
 
-it('shows the extra payments behind a shorter term', async () => {
+it('shows the total of extra payments when an offer has any', async () => {
   await compareWithBase({ extraPayments: [buildExtraPayment({ amount: 300_000_00 })] });
 
   expect(screen.getByLabelText('Total extra payments, B, $300,000')).toBeVisible();

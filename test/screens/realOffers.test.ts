@@ -108,7 +108,7 @@ describe('1,000,000 at 28 % AE over 12 months, with a financed guarantee fee of 
     expect(screen.getByText(expectedText)).toBeVisible();
   });
 
-  it('notes that the cost passes the cap although the rate does not', () => {
+  it('notes that the cost exceeds the cap although the rate does not', () => {
     expect(screen.getByRole('alert')).toHaveAccessibleName(/^With fees, the cost is above the cap/);
   });
 });
